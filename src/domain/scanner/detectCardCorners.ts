@@ -1,0 +1,23 @@
+import { computeGradients } from './detection/computeGradients';
+import { findEdges } from './detection/findEdges';
+import { findLines } from './detection/findLines';
+import { findOutlines } from './detection/findOutlines';
+import { findSegments } from './detection/findSegments';
+import { refineCorners } from './detection/refineCorners';
+import { selectOutline } from './detection/selectOutline';
+import { orderCornersAsPortrait } from './quadrilateral';
+import type { Quadrilateral, RgbaImage } from './types';
+
+/** The long edge, in pixels, to which callers scale a photograph before detection. */
+export const DETECTION_LONG_EDGE = 360;
+
+/**
+ * Returns the corners of the card in `image`, ordered as a portrait card, or null if no outline is
+ * plausible enough.
+ */
+export function detectCardCorners(image: RgbaImage): Quadrilateral | null {
+  const edges = findEdges(computeGradients(image));
+  const lines = findLines(edges, findSegments(edges));
+  const corners = selectOutline(image, findOutlines(lines));
+  return corners && orderCornersAsPortrait(refineCorners(edges, corners));
+}
