@@ -1,0 +1,65 @@
+import type { BackdropName } from './backdrops';
+import type { GroundName } from './grounds';
+import type { InkName } from './inks';
+
+interface Setting {
+  backdrop: [name: BackdropName, fieldInk: InkName, panelInk: InkName];
+  ground: [name: GroundName, ink: InkName, accentInk: InkName];
+}
+
+export interface Adjustment {
+  scale?: number;
+  baseline?: number;
+  /** Ink by colour token. */
+  inks?: Record<string, InkName>;
+}
+
+export const SETTINGS: Record<number, Setting> = {
+  1: { backdrop: ['stripes', 'sky', 'paper'], ground: ['hill', 'teal', 'mint'] },
+  2: { backdrop: ['dots', 'pink', 'paper'], ground: ['hill', 'coral', 'peach'] },
+  3: { backdrop: ['sunburst', 'coral', 'mustard'], ground: ['waves', 'navy', 'blue'] },
+  4: { backdrop: ['harlequin', 'mustard', 'paper'], ground: ['hill', 'teal', 'mint'] },
+  5: { backdrop: ['ripples', 'peach', 'coral'], ground: ['hill', 'pine', 'teal'] },
+  6: { backdrop: ['sunburst', 'pink', 'coral'], ground: ['clouds', 'navy', 'blue'] },
+  7: { backdrop: ['harlequin', 'mustard', 'paper'], ground: ['hill', 'plum', 'pink'] },
+  8: { backdrop: ['dots', 'plum', 'pink'], ground: ['table', 'navy', 'coral'] },
+  9: { backdrop: ['sunburst', 'blue', 'paper'], ground: ['table', 'navy', 'pink'] },
+  10: { backdrop: ['stripes', 'teal', 'pine'], ground: ['hill', 'navy', 'mustard'] },
+  11: { backdrop: ['sparkles', 'mint', 'paper'], ground: ['table', 'teal', 'mustard'] },
+  12: { backdrop: ['sunburst', 'peach', 'paper'], ground: ['hill', 'coral', 'pink'] },
+  13: { backdrop: ['stripes', 'mustard', 'sky'], ground: ['hill', 'teal', 'mint'] },
+  14: { backdrop: ['dots', 'pine', 'mint'], ground: ['hill', 'navy', 'teal'] },
+  15: { backdrop: ['ripples', 'sky', 'paper'], ground: ['hill', 'pine', 'teal'] },
+  16: { backdrop: ['sparkles', 'navy', 'blue'], ground: ['clouds', 'plum', 'pink'] },
+  17: { backdrop: ['dots', 'teal', 'mustard'], ground: ['hill', 'navy', 'sky'] },
+  18: { backdrop: ['sunburst', 'blue', 'mustard'], ground: ['hill', 'navy', 'coral'] },
+  19: { backdrop: ['harlequin', 'navy', 'blue'], ground: ['hill', 'teal', 'mint'] },
+  20: { backdrop: ['dots', 'pink', 'paper'], ground: ['hill', 'mint', 'teal'] },
+  21: { backdrop: ['sunburst', 'coral', 'mustard'], ground: ['hill', 'pine', 'teal'] },
+  22: { backdrop: ['ripples', 'mustard', 'coral'], ground: ['hill', 'teal', 'mint'] },
+  23: { backdrop: ['dots', 'teal', 'mint'], ground: ['table', 'navy', 'mustard'] },
+  24: { backdrop: ['sunburst', 'pink', 'paper'], ground: ['table', 'plum', 'coral'] },
+  25: { backdrop: ['harlequin', 'plum', 'navy'], ground: ['table', 'teal', 'pink'] },
+  26: { backdrop: ['sparkles', 'mint', 'paper'], ground: ['table', 'navy', 'coral'] },
+  27: { backdrop: ['ripples', 'coral', 'plum'], ground: ['table', 'navy', 'mustard'] },
+  28: { backdrop: ['stripes', 'mustard', 'sky'], ground: ['table', 'navy', 'coral'] },
+  29: { backdrop: ['dots', 'teal', 'mint'], ground: ['table', 'navy', 'pink'] },
+  30: { backdrop: ['sunburst', 'plum', 'coral'], ground: ['hill', 'navy', 'pink'] },
+  31: { backdrop: ['ripples', 'sky', 'paper'], ground: ['clouds', 'teal', 'mint'] },
+  32: { backdrop: ['sparkles', 'navy', 'blue'], ground: ['clouds', 'pine', 'teal'] },
+  33: { backdrop: ['sunburst', 'pine', 'teal'], ground: ['table', 'navy', 'mustard'] },
+  34: { backdrop: ['ripples', 'mint', 'paper'], ground: ['waves', 'teal', 'blue'] },
+  35: { backdrop: ['stripes', 'peach', 'paper'], ground: ['waves', 'teal', 'blue'] },
+  36: { backdrop: ['sunburst', 'plum', 'blue'], ground: ['hill', 'navy', 'teal'] },
+};
+
+/** Adjustments of the base drawings. They do not apply to a variant in `subjects/carnival/`. */
+export const ADJUSTMENTS: Record<number, Adjustment> = {
+  6: { inks: { slate: 'navy' } },
+  8: { inks: { brown: 'navy' } },
+  21: { inks: { slate: 'teal', stone: 'mint' } },
+  22: { inks: { red: 'navy', cream: 'paper', tan: 'paper' } },
+  31: { baseline: 764 },
+  32: { baseline: 764, scale: 1.02 },
+  35: { inks: { slate: 'navy', brown: 'coral' } },
+};

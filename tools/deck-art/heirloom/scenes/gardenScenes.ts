@@ -1,0 +1,82 @@
+import { drawBalustrade, drawBridge, drawCastle, drawRotunda, drawUrn } from '../scenery/buildings';
+import { placeProp } from '../scenery/depth';
+import { drawTiledFloor } from '../scenery/furniture';
+import { drawFern, drawWildflowers } from '../scenery/plants';
+import { drawCloud, drawFlock, drawSky } from '../scenery/sky';
+import { drawFields, drawGround, drawHills, drawTrack } from '../scenery/terrain';
+import { drawBough, drawPoplar, drawTree } from '../scenery/trees';
+import { drawLake, drawLilyPads } from '../scenery/water';
+import type { SceneTable } from './scene';
+
+export const GARDEN_SCENES: SceneTable = {
+  // Garden
+  20: () => ({
+    behind: [
+      drawSky('day'),
+      drawCloud([140, 300], 260),
+      drawCloud([620, 250], 250),
+      drawFlock([520, 130], 4),
+      drawHills(660, 50),
+      placeProp(drawTree('blossom'), [70, 740], 1.5, 0.75),
+      placeProp(drawTree('blossom'), [680, 740], -1.5, 0.75),
+      drawGround(740, 'lawn'),
+      drawTrack('M375 720V990', 620),
+    ],
+    inFront: [
+      placeProp(drawWildflowers('red', 'gold'), [70, 944], 0.65, 0.1),
+      placeProp(drawWildflowers('rose', 'violet'), [680, 944], -0.65, 0.1),
+    ],
+  }),
+  // Man
+  28: () => ({
+    behind: [
+      drawSky('day'),
+      drawCloud([140, 330], 270),
+      drawHills(640, 70),
+      drawFields(668),
+      placeProp(drawCastle(), [590, 664], 0.8, 0.76),
+      placeProp(drawPoplar(), [170, 770], 1.05, 0.66),
+      drawTiledFloor('#c9c4b4'),
+      drawBalustrade(780),
+      placeProp(drawUrn('red'), [92, 800], 1.1, 0.4),
+      placeProp(drawBough('summer'), [714, 84], 1, 0.25),
+    ],
+    baseline: 896,
+    scale: 1.08,
+  }),
+  // Woman
+  29: () => ({
+    behind: [
+      drawSky('dawn'),
+      drawCloud([130, 330], 250),
+      drawHills(650, 60),
+      placeProp(drawTree(), [70, 712], 0.85, 0.78),
+      drawLake(690),
+      placeProp(drawRotunda(), [150, 706], 0.8, 0.7),
+      drawTiledFloor('#e2c4b4'),
+      drawBalustrade(780),
+      placeProp(drawUrn('rose'), [660, 800], 1.1, 0.4),
+      placeProp(drawBough('blossom'), [714, 84], 1, 0.25),
+    ],
+    baseline: 896,
+    scale: 1.08,
+  }),
+  // Lily
+  30: () => ({
+    behind: [
+      drawSky('deep'),
+      drawCloud([620, 250], 240),
+      drawHills(690, 60, '#a9c4d0'),
+      placeProp(drawPoplar(), [70, 730], 0.8, 0.7),
+      placeProp(drawTree(), [680, 730], 0.7, 0.72),
+      drawLake(722),
+      placeProp(drawBridge(), [580, 742], 0.8, 0.68),
+      placeProp(drawLilyPads(), [110, 790], 0.55, 0.55),
+      drawGround(838, 'lawn'),
+    ],
+    inFront: [
+      placeProp(drawFern(), [70, 944], 0.6, 0.1),
+      placeProp(drawWildflowers('violet', 'blue'), [680, 944], -0.7, 0.1),
+    ],
+  }),
+};

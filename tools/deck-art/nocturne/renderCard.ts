@@ -1,0 +1,42 @@
+import type { Card } from '../cards';
+import type { Shape } from '../drawing/shape';
+import { loadSubject, placeSubject } from '../drawing/subject';
+import { getCyclicItem, type Point } from '../geometry/math';
+import { createRandom } from '../geometry/random';
+import { CENTER_X } from '../raster/canvas';
+import { type Composition, COMPOSITIONS } from './compositions';
+import { renderFoil } from './foil';
+import { drawBorder, drawLabels } from './frame';
+import { drawFigure, drawHalo, drawStarField } from './halo';
+
+const HALO_CENTER: Point = [CENTER_X, 500];
+/** Distance from the centre of the 600-unit subject box to its baseline. */
+const BASELINE_OFFSET = 280;
+const GLOW_COLORS = ['#2c2a68', '#18326e', '#42225c', '#12425c', '#18326e'];
+
+function drawSubject(cardNumber: number): Shape[] {
+  const { shapes, isVariant } = loadSubject('nocturne', cardNumber);
+  const composition: Composition = isVariant ? {} : (COMPOSITIONS[cardNumber] ?? {});
+  const { scale = 1, offsetY = 0, tones } = composition;
+  const toned = shapes.map((shape) => ({
+    ...shape,
+    nocturneTone: shape.nocturneTone ?? tones?.[shape.color],
+  }));
+  return placeSubject(toned, [CENTER_X, HALO_CENTER[1] + BASELINE_OFFSET * scale + offsetY], scale);
+}
+
+export function renderNocturneCard(card: Card): Uint8ClampedArray {
+  return renderFoil({
+    subject: drawSubject(card.number),
+    ornaments: [
+      ...drawStarField(HALO_CENTER, 850, createRandom(card.number)),
+      drawFigure(HALO_CENTER, card.number),
+      ...drawHalo(HALO_CENTER, 134, 850),
+      ...drawBorder(),
+      ...drawLabels(card),
+    ],
+    glowColor: getCyclicItem(GLOW_COLORS, card.number),
+    glowCenterY: HALO_CENTER[1],
+    seed: card.number,
+  });
+}
