@@ -5,19 +5,20 @@ import { findOutlines } from './detection/findOutlines';
 import { findSegments } from './detection/findSegments';
 import { refineCorners } from './detection/refineCorners';
 import { selectOutline } from './detection/selectOutline';
-import { orderCornersAsPortrait } from './quadrilateral';
+import { clampQuadrilateral, orderCornersAsPortrait } from './quadrilateral';
 import type { Quadrilateral, RgbaImage } from './types';
 
 /** The long edge, in pixels, to which callers scale a photograph before detection. */
 export const DETECTION_LONG_EDGE = 360;
 
 /**
- * Returns the corners of the card in `image`, ordered as a portrait card, or null if no outline is
- * plausible enough.
+ * Returns the corners of the card in `image`, ordered as a portrait card and clamped to the image,
+ * or null if no outline is plausible.
  */
 export function detectCardCorners(image: RgbaImage): Quadrilateral | null {
   const edges = findEdges(computeGradients(image));
   const lines = findLines(edges, findSegments(edges));
   const corners = selectOutline(image, findOutlines(lines));
-  return corners && orderCornersAsPortrait(refineCorners(edges, corners));
+  if (!corners) return null;
+  return orderCornersAsPortrait(clampQuadrilateral(refineCorners(edges, corners), image));
 }

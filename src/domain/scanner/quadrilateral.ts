@@ -39,6 +39,18 @@ export function scaleQuadrilateral(
   return [scalePoint(a), scalePoint(b), scalePoint(c), scalePoint(d)];
 }
 
+/** Moves each corner that lies outside an image of the given size to the nearest point inside. */
+export function clampQuadrilateral(
+  [a, b, c, d]: Quadrilateral,
+  { width, height }: Size,
+): Quadrilateral {
+  const clampPoint = ({ x, y }: Point): Point => ({
+    x: Math.min(Math.max(x, 0), width),
+    y: Math.min(Math.max(y, 0), height),
+  });
+  return [clampPoint(a), clampPoint(b), clampPoint(c), clampPoint(d)];
+}
+
 /** Shifts the corner order so that the straightened card rotates 90° clockwise. */
 export function rotateCornerOrder([a, b, c, d]: Quadrilateral): Quadrilateral {
   return [d, a, b, c];

@@ -1,6 +1,6 @@
 import type { RgbaImage, Size } from '../types';
 
-const BYTES_PER_PIXEL = 4;
+export const BYTES_PER_PIXEL = 4;
 const COLOR_CHANNELS = [0, 1, 2];
 
 /** Per-pixel Sobel responses. A step of one colour level has a magnitude of 4. */
@@ -39,7 +39,7 @@ function applySobelToRow(image: RgbaImage, channel: number, row: number, gradien
     centerSum = rightSum;
     leftDifference = centerDifference;
     centerDifference = rightDifference;
-    offset += 4;
+    offset += BYTES_PER_PIXEL;
   }
 }
 

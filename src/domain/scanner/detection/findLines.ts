@@ -1,71 +1,42 @@
-import type { Size } from '../types';
+import type { Point } from '../types';
 import { type EdgeMap, getEdgePosition } from './findEdges';
 import type { Segment } from './findSegments';
 import { fitLine, getDistanceToLine, type Line } from './line';
-import { NO_EDGE, traceLine } from './traceLine';
+import { measureSupport, type SupportedLine } from './supportedLine';
 
-const MAX_LINE_COUNT = 60;
-const MAX_SEGMENT_COUNT = 200;
+// These two limits bound the running time on cluttered backgrounds.
+const MAX_SEGMENT_COUNT = 160;
+const MAX_LINE_COUNT = 56;
+
 const MAX_COLLINEAR_DISTANCE = 1.5;
-const MIN_RUN_LENGTH = 4;
 
-/** A line across the whole image, with a record of where edge pixels lie on it. */
-export interface SupportedLine extends Line {
-  /** The positions at which the line enters and leaves the image. */
-  start: number;
-  end: number;
-  /** Element n is the number of supported steps between `start` and `start + n`. */
-  cumulativeSupport: number[];
+interface CollinearGroup {
+  line: Line;
+  points: Point[];
+  weight: number;
 }
 
-function clipLine({ origin, direction }: Line, { width, height }: Size) {
-  const xLimits = [-origin.x / direction.x, (width - origin.x) / direction.x];
-  const yLimits = [-origin.y / direction.y, (height - origin.y) / direction.y];
-  return {
-    start: Math.ceil(Math.max(Math.min(...xLimits), Math.min(...yLimits))),
-    end: Math.floor(Math.min(Math.max(...xLimits), Math.max(...yLimits))),
-  };
+function selectHeaviest<Item extends { weight: number }>(items: Item[], count: number): Item[] {
+  return [...items].sort((first, second) => second.weight - first.weight).slice(0, count);
 }
 
-function measureSupport(edges: EdgeMap, line: Line): SupportedLine {
-  const { start, end } = clipLine(line, edges);
-  const cumulativeSupport = [0];
-  let support = 0;
-  let runLength = 0;
-  for (const index of traceLine(edges, line, start, end)) {
-    runLength = index === NO_EDGE ? 0 : runLength + 1;
-    if (runLength === MIN_RUN_LENGTH) support += MIN_RUN_LENGTH;
-    else if (runLength > MIN_RUN_LENGTH) support += 1;
-    cumulativeSupport.push(support);
-  }
-  return { origin: line.origin, direction: line.direction, start, end, cumulativeSupport };
+function containsPoints(line: Line, points: Point[]): boolean {
+  return points.every((point) => getDistanceToLine(line, point) < MAX_COLLINEAR_DISTANCE);
 }
 
+/** Merges collinear segments, such as the parts of a side that a shadow divides, into lines. */
 export function findLines(edges: EdgeMap, segments: Segment[]): SupportedLine[] {
-  const groups: { line: Line; points: ReturnType<typeof getEdgePosition>[] }[] = [];
-  for (const segment of segments.slice(0, MAX_SEGMENT_COUNT)) {
-    const points = segment.map((index) => getEdgePosition(edges, index));
-    const group = groups.find(({ line }) =>
-      points.every((point) => getDistanceToLine(line, point) < MAX_COLLINEAR_DISTANCE),
-    );
+  const groups: CollinearGroup[] = [];
+  for (const { indices, weight } of selectHeaviest(segments, MAX_SEGMENT_COUNT)) {
+    const points = indices.map((index) => getEdgePosition(edges, index));
+    const group = groups.find(({ line }) => containsPoints(line, points));
     if (group) {
       group.points.push(...points);
       group.line = fitLine(group.points);
+      group.weight += weight;
     } else {
-      groups.push({ line: fitLine(points), points });
+      groups.push({ line: fitLine(points), points, weight });
     }
   }
-  return groups
-    .sort((first, second) => second.points.length - first.points.length)
-    .slice(0, MAX_LINE_COUNT)
-    .map(({ line }) => measureSupport(edges, line));
-}
-
-/** Returns the supported length of `line` between two positions, given in either order. */
-export function getSupport(line: SupportedLine, from: number, to: number): number {
-  const { cumulativeSupport, start } = line;
-  return Math.abs(
-    (cumulativeSupport[Math.round(to - start)] ?? NaN) -
-      (cumulativeSupport[Math.round(from - start)] ?? NaN),
-  );
+  return selectHeaviest(groups, MAX_LINE_COUNT).map(({ line }) => measureSupport(edges, line));
 }

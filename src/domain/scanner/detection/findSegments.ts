@@ -1,29 +1,34 @@
 import type { EdgeMap } from './findEdges';
 
 const MIN_SQUARED_COSINE = Math.cos(Math.PI / 8) ** 2;
-const MIN_SEGMENT_PIXELS = 8;
+const MIN_PIXEL_COUNT = 8;
 
-/** The pixel indices of a connected run of edge pixels with a common gradient direction. */
-export type Segment = number[];
+/** A connected run of edge pixels with a common gradient direction. */
+export interface Segment {
+  indices: number[];
+  /** Length times the square root of contrast, so that a long faint edge outranks bold texture. */
+  weight: number;
+}
 
 /**
  * Groups edge pixels by region growing: a neighbour joins a segment if its gradient is within 22.5°
- * of the segment's mean. Contrast plays no part, so a faint straight edge outranks strong texture.
- * Returns the longest segments first.
+ * of the segment's mean gradient.
  */
 export function findSegments({ width, mask, gradients }: EdgeMap): Segment[] {
   const { horizontal, vertical, squaredMagnitudes } = gradients;
   const neighborOffsets = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
+  const neighborCount = neighborOffsets.length;
   const unassigned = mask.slice();
+  const segments: Segment[] = [];
 
-  function growSegment(seedIndex: number): Segment {
-    const segment = [seedIndex];
-    let sumX = horizontal[seedIndex] ?? 0;
-    let sumY = vertical[seedIndex] ?? 0;
-    unassigned[seedIndex] = 0;
-    for (let cursor = 0; cursor < segment.length; cursor++) {
-      const index = segment[cursor] ?? 0;
-      for (let offsetIndex = 0; offsetIndex < 8; offsetIndex++) {
+  for (let seed = unassigned.indexOf(1); seed >= 0; seed = unassigned.indexOf(1, seed)) {
+    const indices = [seed];
+    let sumX = horizontal[seed] ?? 0;
+    let sumY = vertical[seed] ?? 0;
+    unassigned[seed] = 0;
+    for (let cursor = 0; cursor < indices.length; cursor++) {
+      const index = indices[cursor] ?? 0;
+      for (let offsetIndex = 0; offsetIndex < neighborCount; offsetIndex++) {
         const neighbor = index + (neighborOffsets[offsetIndex] ?? 0);
         if (!unassigned[neighbor]) continue;
         const x = horizontal[neighbor] ?? 0;
@@ -32,18 +37,15 @@ export function findSegments({ width, mask, gradients }: EdgeMap): Segment[] {
         const squaredNorms = (squaredMagnitudes[neighbor] ?? 0) * (sumX * sumX + sumY * sumY);
         if (dotProduct < 0 || dotProduct * dotProduct < MIN_SQUARED_COSINE * squaredNorms) continue;
         unassigned[neighbor] = 0;
-        segment.push(neighbor);
+        indices.push(neighbor);
         sumX += x;
         sumY += y;
       }
     }
-    return segment;
+    if (indices.length >= MIN_PIXEL_COUNT) {
+      const contrast = Math.hypot(sumX, sumY) / indices.length;
+      segments.push({ indices, weight: indices.length * Math.sqrt(contrast) });
+    }
   }
-
-  const segments: Segment[] = [];
-  for (let seed = unassigned.indexOf(1); seed >= 0; seed = unassigned.indexOf(1, seed)) {
-    const segment = growSegment(seed);
-    if (segment.length >= MIN_SEGMENT_PIXELS) segments.push(segment);
-  }
-  return segments.sort((first, second) => second.length - first.length);
+  return segments;
 }

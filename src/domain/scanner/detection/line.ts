@@ -1,4 +1,4 @@
-import type { Point } from '../types';
+import type { Point, Quadrilateral } from '../types';
 
 export interface Line {
   origin: Point;
@@ -27,11 +27,6 @@ export function fitLine(points: Point[]): Line {
   return { origin, direction: { x: Math.cos(angle), y: Math.sin(angle) } };
 }
 
-/** Returns the point at the signed distance `position` from the origin of `line`. */
-export function getPointAt({ origin, direction }: Line, position: number): Point {
-  return { x: origin.x + position * direction.x, y: origin.y + position * direction.y };
-}
-
 export function getDistanceToLine({ origin, direction }: Line, point: Point): number {
   return Math.abs((point.x - origin.x) * direction.y - (point.y - origin.y) * direction.x);
 }
@@ -48,6 +43,17 @@ export function getIntersectionPosition(line: Line, other: Line): number {
   return (offsetX * other.direction.y - offsetY * other.direction.x) / getSine(line, other);
 }
 
-export function intersectLines(line: Line, other: Line): Point {
-  return getPointAt(line, getIntersectionPosition(line, other));
+function intersectLines(line: Line, other: Line): Point {
+  const { origin, direction } = line;
+  const position = getIntersectionPosition(line, other);
+  return { x: origin.x + position * direction.x, y: origin.y + position * direction.y };
+}
+
+export function intersectSides(top: Line, right: Line, bottom: Line, left: Line): Quadrilateral {
+  return [
+    intersectLines(left, top),
+    intersectLines(top, right),
+    intersectLines(right, bottom),
+    intersectLines(bottom, left),
+  ];
 }

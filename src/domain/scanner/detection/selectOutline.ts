@@ -1,23 +1,63 @@
-import type { Quadrilateral, RgbaImage } from '../types';
+import { getDistance, getTurn } from '../quadrilateral';
+import type { Point, Quadrilateral, RgbaImage } from '../types';
 import type { Outline } from './findOutlines';
+import { scoreBorderColor } from './scoreBorderColor';
 import { scoreShape } from './scoreShape';
 
-const MIN_CONFIDENCE = 0.3;
+/** The least product of edge score and shape score that counts as a card. */
+const MIN_GEOMETRY_SCORE = 0.25;
+/** A printed frame is crisper than the card's edge, so the outer outline needs only half its score. */
+const MIN_OUTER_SCORE_RATIO = 0.5;
+/** The perimeter of a card is at most this multiple of the perimeter of its printed frame. */
+const MAX_OUTER_PERIMETER_RATIO = 1.15;
+/** The distance, in pixels, within which two outlines share a side. */
+const SIDE_TOLERANCE = 1.5;
 
+interface Candidate extends Outline {
+  score: number;
+}
+
+/** Returns the plausible outlines, in descending order of score times perimeter. */
+function rankOutlines(image: RgbaImage, outlines: Outline[]): Candidate[] {
+  return outlines
+    .flatMap((outline) => {
+      const geometryScore = outline.edgeScore * scoreShape(outline.corners, image);
+      if (geometryScore < MIN_GEOMETRY_SCORE) return [];
+      return { ...outline, score: geometryScore * scoreBorderColor(image, outline.corners) };
+    })
+    .sort((first, second) => second.score * second.perimeter - first.score * first.perimeter);
+}
+
+function containsPoint([a, b, c, d]: Quadrilateral, point: Point): boolean {
+  const isInside = (start: Point, end: Point) =>
+    getTurn(start, end, point) / getDistance(start, end) > -SIDE_TOLERANCE;
+  return isInside(a, b) && isInside(b, c) && isInside(c, d) && isInside(d, a);
+}
+
+function enclosesOutline(outer: Outline, inner: Outline): boolean {
+  return (
+    outer.perimeter > inner.perimeter + 4 * SIDE_TOLERANCE &&
+    inner.corners.every((corner) => containsPoint(outer.corners, corner))
+  );
+}
+
+/**
+ * Returns the corners of the best outline, or null if none is plausible. The best outline may be a
+ * printed frame, so it yields to a slightly larger one that encloses it and scores nearly as well.
+ */
 export function selectOutline(image: RgbaImage, outlines: Outline[]): Quadrilateral | null {
-  let best: Quadrilateral | null = null;
-  let bestScore = 0;
-  for (const { corners, sides } of outlines) {
-    const perimeter = sides.reduce((sum, side) => sum + side.length, 0);
-    const coverage = sides.reduce(
-      (product, side) => product * Math.min(1, side.support / side.length / 0.9),
-      1,
-    );
-    const confidence = Math.sqrt(coverage) * scoreShape(corners, image);
-    if (confidence >= MIN_CONFIDENCE && confidence * perimeter > bestScore) {
-      best = corners;
-      bestScore = confidence * perimeter;
+  const [best, ...others] = rankOutlines(image, outlines);
+  if (!best) return null;
+
+  let outermost = best;
+  for (const candidate of others) {
+    if (
+      candidate.score >= MIN_OUTER_SCORE_RATIO * best.score &&
+      candidate.perimeter <= MAX_OUTER_PERIMETER_RATIO * best.perimeter &&
+      enclosesOutline(candidate, outermost)
+    ) {
+      outermost = candidate;
     }
   }
-  return best;
+  return outermost.corners;
 }
