@@ -21,11 +21,12 @@ interface Deck {
 }
 
 const THUMBNAIL_WIDTH = 240;
-const THUMBNAIL_QUALITY = 82;
+const THUMBNAIL_QUALITY = 78;
+const WEBP_OPTIONS = { smartSubsample: true, effort: 6 };
 const BACK = 'back';
 
 const DECKS: Deck[] = [
-  { id: 'heirloom', quality: 76, renderCard: renderHeirloomCard, renderBack: renderHeirloomBack },
+  { id: 'heirloom', quality: 80, renderCard: renderHeirloomCard, renderBack: renderHeirloomBack },
   { id: 'nocturne', quality: 80, renderCard: renderNocturneCard, renderBack: renderNocturneBack },
   { id: 'carnival', quality: 78, renderCard: renderCarnivalCard, renderBack: renderCarnivalBack },
 ];
@@ -56,11 +57,11 @@ async function writeFace(deck: Deck, face: Card | typeof BACK, outputDirectory: 
   await mkdir(thumbnailDirectory, { recursive: true });
   const { size } = await image
     .clone()
-    .webp({ quality: deck.quality, smartSubsample: true })
+    .webp({ ...WEBP_OPTIONS, quality: deck.quality })
     .toFile(path.join(deckDirectory, fileName));
   await image
     .resize(THUMBNAIL_WIDTH)
-    .webp({ quality: THUMBNAIL_QUALITY, smartSubsample: true })
+    .webp({ ...WEBP_OPTIONS, quality: THUMBNAIL_QUALITY })
     .toFile(path.join(thumbnailDirectory, fileName));
   console.log(`${deck.id}/${fileName} ${Math.round(size / 1000)} kB`);
 }

@@ -9,12 +9,13 @@ import {
   traceStar,
 } from '../geometry/paths';
 import { CARD_PATH, CENTER_X } from '../raster/canvas';
-import type { InkName } from './inks';
+import { drawBunting, drawStringLights } from './decorations';
+import { getTintInk, type InkName } from './inks';
 
 const CENTER: Point = [CENTER_X, 450];
 const DISC = traceEllipse(CENTER, 296);
-const ARCH = traceArch([CENTER_X, 122], 274, 900);
-const PATTERN_OPACITY = 0.24;
+const ARCH = traceArch([CENTER_X, 132], 274, 900);
+const PATTERN_OPACITY = 0.28;
 
 function traceGrid(spacingX: number, spacingY: number, traceCell: (center: Point) => string) {
   const columnCount = 2 * Math.ceil(CENTER_X / spacingX) + 1;
@@ -68,8 +69,10 @@ export function drawBackdrop(name: BackdropName, fieldInk: InkName, panelInk: In
   const { pattern, panel } = BACKDROPS[name];
   return [
     createFlat(CARD_PATH, fieldInk, 0.36, { texture: 'sky', depth: 1 }),
-    createPatch(pattern, panelInk, { opacity: PATTERN_OPACITY }),
+    createPatch(pattern, getTintInk(fieldInk), { opacity: PATTERN_OPACITY }),
     createLine(panel, fieldInk, 26),
     createFlat(panel, panelInk, 0, { depth: 0.9 }),
+    ...(name === 'stripes' ? drawBunting(fieldInk) : []),
+    ...(name === 'harlequin' ? drawStringLights(fieldInk) : []),
   ];
 }

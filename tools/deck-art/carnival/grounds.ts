@@ -1,14 +1,15 @@
-import { drawDaisy, drawLeaf } from '../drawing/botanicals';
 import {
   addMirrorImage,
   applyStyle,
   createFlat,
   createLine,
   createPatch,
+  createSolid,
   type Shape,
 } from '../drawing/shape';
 import { repeat } from '../geometry/math';
 import { traceEllipse, traceSparkle } from '../geometry/paths';
+import { drawCornerPlants } from './decorations';
 import type { InkName } from './inks';
 
 interface Ground {
@@ -22,24 +23,17 @@ function traceBand(y: number, width: number, sweep: 0 | 1, offset = 0): string {
   return `M${-offset} ${y}${arcs.repeat(Math.ceil(750 / width) + 1)}V1050H${-offset}Z`;
 }
 
-function drawCornerPlants(accentInk: InkName): Shape[] {
-  return addMirrorImage([
-    createLine('M40 1030Q44 930 70 884', 'mint', 4),
-    ...drawLeaf([26, 1030], 128, -84, 'mint'),
-    ...drawLeaf([26, 1034], 118, -56, 'mustard'),
-    ...drawLeaf([26, 1036], 104, -26, 'mint'),
-    ...drawDaisy([72, 880], 27, accentInk, 8),
-  ]);
-}
-
 const GROUNDS = {
-  hill: (ink: InkName, accentInk: InkName): Ground => ({
+  hill: (ink: InkName, accentInk: InkName, seed: number): Ground => ({
     behind: [
-      createFlat('M0 704Q130 660 380 790H0Z', accentInk, 0.2),
-      createFlat('M750 724Q630 690 420 790H750Z', accentInk, 0.2),
+      createSolid(
+        ['M-60 900V720Q110 640 400 800V900Z', 'M810 900V740Q640 670 400 810V900Z'],
+        accentInk,
+        { halfShading: true },
+      ),
       createFlat('M0 790Q375 716 750 790V1050H0Z', ink),
     ],
-    inFront: drawCornerPlants(accentInk),
+    inFront: drawCornerPlants(ink, seed),
   }),
   table: (ink: InkName, accentInk: InkName): Ground => ({
     behind: [
@@ -53,11 +47,12 @@ const GROUNDS = {
     inFront: addMirrorImage([createPatch(traceSparkle([82, 942], 22), accentInk)]),
   }),
   waves: (ink: InkName, accentInk: InkName): Ground => ({
-    behind: [createFlat(traceBand(742, 100, 0, 25), accentInk, 0.25)],
+    behind: [createFlat(traceBand(736, 100, 0, 75), accentInk, 0.1)],
     inFront: [
-      createFlat(traceBand(786, 100, 0, 75), ink),
-      createFlat(traceBand(820, 100, 0, 25), accentInk),
-      createFlat(traceBand(846, 100, 0, 75), ink),
+      createFlat(traceBand(774, 100, 0, 25), 'paper'),
+      createFlat(traceBand(783, 100, 0, 25), ink),
+      createFlat(traceBand(816, 100, 0, 25), accentInk),
+      createFlat(traceBand(838, 100, 0, 25), ink),
     ],
   }),
   clouds: (ink: InkName, accentInk: InkName): Ground => ({
@@ -73,8 +68,13 @@ const GROUNDS = {
 
 export type GroundName = keyof typeof GROUNDS;
 
-export function drawGround(name: GroundName, ink: InkName, accentInk: InkName): Ground {
-  const { behind, inFront } = GROUNDS[name](ink, accentInk);
+export function drawGround(
+  name: GroundName,
+  ink: InkName,
+  accentInk: InkName,
+  seed: number,
+): Ground {
+  const { behind, inFront } = GROUNDS[name](ink, accentInk, seed);
   return {
     behind: applyStyle(behind, { depth: 0.5 }),
     inFront: applyStyle(inFront, { depth: 0.1 }),

@@ -57,3 +57,17 @@ export function getInk({ color, carnivalInk }: Pick<Shape, 'color' | 'carnivalIn
 export function isLightInk(name: InkName): boolean {
   return ['paper', 'peach', 'pink', 'mustard', 'mint', 'sky'].includes(name);
 }
+
+/** Neighbouring inks: a translucent complementary ink would turn the field grey. */
+const TINT_INKS: Partial<Record<InkName, InkName>> = {
+  coral: 'mustard',
+  plum: 'coral',
+  teal: 'mint',
+  pine: 'teal',
+  blue: 'sky',
+  navy: 'blue',
+};
+
+export function getTintInk(name: InkName): InkName {
+  return TINT_INKS[name] ?? 'paper';
+}

@@ -22,7 +22,7 @@ function drawSubject(cardNumber: number): Shape[] {
 export function renderCarnivalCard(card: Card): Uint8ClampedArray {
   const { backdrop, ground } = getCardEntry(SETTINGS, card);
   const [, groundInk] = ground;
-  const { behind, inFront } = drawGround(...ground);
+  const { behind, inFront } = drawGround(...ground, card.number);
   return renderRisograph([
     ...drawBackdrop(...backdrop),
     ...behind,

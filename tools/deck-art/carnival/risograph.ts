@@ -25,7 +25,7 @@ function renderPlate(shapes: Shape[], plate: 'color' | 'shadow'): Uint8Array {
 }
 
 function computeTone(shape: Shape, surface: Surface, pixel: number, y: number): number {
-  if (shape.texture === 'sky') return (shape.flatTone ?? 0) * clamp((y - 380) / 420);
+  if (shape.texture === 'sky') return (shape.flatTone ?? 0) * clamp((y - 440) / 360);
   const formTone = shape.flatTone ?? 1.25 * ((surface.shade[pixel] ?? 0) - 0.22);
   const tone = formTone + 0.55 * (surface.shadow[pixel] ?? 0);
   return shape.halfShading ? 0.62 * tone : tone;
@@ -65,7 +65,7 @@ export function renderRisograph(shapes: Shape[]): Uint8ClampedArray {
       line,
       clamp(3.2 * (tone - 0.44 - 0.46 * grain) + 0.5) * clamp(9 * tone),
     );
-    const fleck = 0.5 * clamp(9 * (sampleNoise(x / 1.7 + 99, y / 1.7) * grain - 0.74));
+    const fleck = 0.5 * clamp(9 * (sampleNoise(x / 1.7 + 99, y / 1.7) * grain - 0.66));
     for (let channel = 0; channel < 3; channel++) {
       const ink = interpolate(
         readChannel(colorPlate, pixel, channel),

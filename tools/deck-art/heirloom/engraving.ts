@@ -8,7 +8,7 @@ import { type Paint, rasterizeMarkup, serializeShapes } from '../raster/rasteriz
 import { computeSurface, LEVEL_SHADE, type Surface } from '../raster/surface';
 import { INK, PAPER, resolveColor } from './palette';
 
-const MAX_HEIGHT = 90;
+const MAX_HEIGHT = 150;
 const HATCH_PERIOD = 4.4;
 const MAX_HATCH_COVERAGE = 0.56;
 const CROSS_HATCH_TONE = 0.42;
@@ -35,16 +35,16 @@ function selectInkPaint(shape: Shape): Paint | undefined {
   if (isInkLine(shape)) return { color, opacity: shape.opacity };
   if (shape.opacity !== undefined) return undefined;
   if (!isOutlinedFill(shape)) return { color: shape.strokeWidth ? '#006000' : '#00ff00' };
-  const width = interpolate(1.45, 0.8, shape.depth ?? 0);
+  const width = interpolate(1.6, 0.8, shape.depth ?? 0);
   return { color: '#00ff00', outline: { color, width, offset: width * 0.3 } };
 }
 
 function computeTone(shape: Shape, surface: Surface, pixel: number, y: number): number {
   if (shape.texture === 'sky') return (shape.flatTone ?? 0) * clamp(1.1 - y / HORIZON_Y);
-  const formTone = shape.flatTone ?? 0.8 * ((surface.shade[pixel] ?? 0) - 0.19);
+  const formTone = shape.flatTone ?? 0.7 * ((surface.shade[pixel] ?? 0) - 0.17);
   const tone = formTone + 0.27 * (surface.shadow[pixel] ?? 0);
   if (shape.color === 'skin') return 0.5 * tone - 0.2;
-  return shape.halfShading || shape.color === 'white' ? 0.62 * tone - 0.03 : tone;
+  return shape.halfShading || shape.color === 'white' ? 0.56 * tone - 0.02 : tone;
 }
 
 function computeHatching(
@@ -53,7 +53,7 @@ function computeHatching(
   [x, y, height, baseTone]: [x: number, y: number, height: number, tone: number],
 ): number {
   const along = x * cosine + y * sine;
-  let across = y * cosine - x * sine + 0.55 * height;
+  let across = y * cosine - x * sine + 0.38 * height;
   let tone = baseTone * (1 + 0.22 * sampleNoise(along / 14, across / 4));
   if (shape.texture === 'fur') {
     across += 1.7 * sampleNoise(along / 15, across / 7);
@@ -71,9 +71,11 @@ function computeHatching(
   );
 }
 
-function computePaperBrightness(x: number, y: number): number {
+/** Paper grain, and edges that are browned with age. */
+function computePaperDensity(x: number, y: number): number {
   const edgeDistance = Math.min(x, y, CARD_WIDTH - x, CARD_HEIGHT - y);
-  return 1 + 0.012 * sampleNoise(x / 2.2, y / 2.2) - 0.07 * clamp(1 - edgeDistance / 46) ** 2;
+  const grain = 0.12 * sampleNoise(x / 2.4, y / 2.4) + 0.14 * sampleNoise(x / 34, y / 34);
+  return 1.05 + grain + 1.3 * clamp(1 - edgeDistance / 56) ** 2;
 }
 
 /** Renders `shapes` as a hand-coloured engraving. `overlayMarkup` is SVG drawn over the colours. */
@@ -89,20 +91,21 @@ export function renderEngraving(shapes: Shape[], overlayMarkup = ''): Uint8Clamp
     const shape = shapes[shapeIndex];
     const direction = directions[shapeIndex];
     let ink = readChannel(inkMask, pixel, 0);
-    let density = 1 + 0.07 * sampleNoise(x / 46, y / 40) + 0.04 * sampleNoise(x / 11 + 90, y / 9);
+    let density = 1 + 0.1 * sampleNoise(x / 46, y / 40) + 0.06 * sampleNoise(x / 11 + 90, y / 9);
     if (shape && direction) {
       const tone = computeTone(shape, surface, pixel, y);
       const height = surface.heightMap[pixel] ?? 0;
       const hatching = computeHatching(shape, direction, [x, y, height, tone]);
       ink = Math.max(ink, 0.88 * hatching * getInkOpacity(shape) * readChannel(inkMask, pixel, 1));
-      density += 0.5 * ((surface.shade[pixel] ?? 0) - LEVEL_SHADE);
+      density +=
+        (shape.color === 'skin' ? 0.5 : 0.72) * ((surface.shade[pixel] ?? 0) - LEVEL_SHADE);
       density += 0.16 * (surface.shadow[pixel] ?? 0);
     }
-    const brightness = computePaperBrightness(x, y);
+    const paperDensity = computePaperDensity(x, y);
     for (let channel = 0; channel < 3; channel++) {
       const wash = readChannel(colors, pixel, channel) ** density;
       const printed = interpolate(wash, INK_CHANNELS[channel] ?? 0, ink);
-      color[channel] = printed * (PAPER_CHANNELS[channel] ?? 1) * brightness;
+      color[channel] = printed * (PAPER_CHANNELS[channel] ?? 1) ** paperDensity;
     }
   });
 }

@@ -1,3 +1,4 @@
+import type { Motif } from './motifs';
 import type { Tone } from './tones';
 
 export interface Composition {
@@ -11,7 +12,7 @@ export interface Composition {
 export const COMPOSITIONS: Record<number, Composition> = {
   1: { tones: { red: 'mid' } },
   2: { tones: { green: 'mid', darkGreen: 'mid', lightGreen: 'bright' } },
-  3: { scale: 1.02 },
+  3: { scale: 0.98, offsetY: -8 },
   5: { tones: { green: 'mid', lightGreen: 'bright', darkBrown: 'mid' } },
   7: { tones: { green: 'mid' } },
   9: { tones: { red: 'mid', green: 'mid', blue: 'mid' } },
@@ -21,11 +22,32 @@ export const COMPOSITIONS: Record<number, Composition> = {
   17: { tones: { red: 'mid' } },
   19: { tones: { red: 'mid' } },
   20: { tones: { green: 'mid' } },
-  21: { tones: { slate: 'mid' } },
+
   22: { tones: { lightGreen: 'dark', red: 'mid' } },
   24: { tones: { red: 'mid' } },
   26: { tones: { red: 'mid' } },
   28: { tones: { blue: 'mid' } },
   30: { tones: { green: 'mid' } },
   35: { tones: { slate: 'mid' } },
+};
+
+export const MOTIFS: Record<number, Motif> = {
+  1: 'laurel',
+  2: 'laurel',
+  3: 'waves',
+  11: 'clouds',
+  13: 'clouds',
+  17: 'waves',
+  18: 'laurel',
+  19: 'clouds',
+  21: 'clouds',
+  24: 'laurel',
+  26: 'laurel',
+  27: 'laurel',
+  28: 'laurel',
+  29: 'laurel',
+  31: 'clouds',
+  32: 'clouds',
+  33: 'clouds',
+  35: 'waves',
 };

@@ -8,8 +8,9 @@ import { type Paint, rasterizeMarkup, serializeShapes } from '../raster/rasteriz
 import { computeSurface, LEVEL_SHADE } from '../raster/surface';
 import { getTone } from './tones';
 
-const MAX_HEIGHT = 30;
+const MAX_HEIGHT = 38;
 const GAP_WIDTH = 7;
+const AURA_RADIUS = 24;
 const NIGHT = parseColor('#090d22');
 const FOIL_RAMP = ['#5e3c18', '#a87632', '#daae58', '#f3d78c', '#fff6d2'].map(parseColor);
 
@@ -23,9 +24,15 @@ interface FoilArtwork {
   seed: number;
 }
 
-/** Red is foil coverage, green inverts that coverage, and blue marks bright foil. */
-function selectSubjectPaint(shape: Shape): Paint {
-  if (shape.color === 'ink' && !shape.nocturneTone) return { color: '#000000', opacity: 0 };
+/** Ink details and dark lines print as the inverse of what is below them, so they always show. */
+function isInverseDetail(shape: Shape): boolean {
+  if (shape.nocturneTone) return false;
+  return shape.color === 'ink' || (shape.strokeWidth !== undefined && getTone(shape) === 'dark');
+}
+
+/** Red is foil coverage, and blue marks bright foil. */
+function selectSubjectPaint(shape: Shape): Paint | undefined {
+  if (isInverseDetail(shape)) return undefined;
   const tone = getTone(shape);
   const color = { bright: '#ff00ff', mid: '#ff0000', dark: '#000000' }[tone];
   if (!isOutlinedFill(shape)) return { color };
@@ -34,12 +41,12 @@ function selectSubjectPaint(shape: Shape): Paint {
   return { color, outline };
 }
 
-/** Red marks ink details, which print as the inverse of what is below them. Green marks fills. */
-function selectDetailPaint(shape: Shape): Paint | undefined {
-  if (shape.color === 'ink' && !shape.nocturneTone) return { color: '#ffff00' };
-  return { color: '#00ff00' };
+/** Red marks inverse details, and green marks the whole subject. */
+function selectDetailPaint(shape: Shape): Paint {
+  return { color: isInverseDetail(shape) ? '#ffff00' : '#00ff00' };
 }
 
+/** Red is ornament foil, with a gap cut around the subject. Green is the subject's aura. */
 function renderOrnamentMask({ subject, ornaments }: FoilArtwork): Uint8Array {
   const foil = serializeShapes(ornaments, ({ color, opacity }) => ({
     color: color === 'night' ? '#000000' : '#ff0000',
@@ -50,7 +57,17 @@ function renderOrnamentMask({ subject, ornaments }: FoilArtwork): Uint8Array {
     color: '#000000',
     outline: { color: '#000000', width: GAP_WIDTH },
   }));
-  return rasterizeMarkup(foil + gap, '#000000');
+  const aura = serializeShapes(silhouette, (shape) => ({
+    color: getTone(shape) === 'dark' ? '#005000' : '#00ff00',
+  }));
+  return rasterizeMarkup(
+    `${foil}${gap}
+    <filter id="blur" x="-.3" y="-.3" width="1.6" height="1.6" color-interpolation-filters="sRGB">
+      <feGaussianBlur stdDeviation="${AURA_RADIUS}"/>
+    </filter>
+    <g filter="url(#blur)" style="mix-blend-mode:screen">${aura}</g>`,
+    '#000000',
+  );
 }
 
 function sampleFoil(level: number, channel: number): number {
@@ -63,7 +80,7 @@ function sampleFoil(level: number, channel: number): number {
 function computeGlow(x: number, y: number, { glowCenterY, seed }: FoilArtwork): number {
   const distance = Math.sqrt((x - CENTER_X) ** 2 + (0.82 * (y - glowCenterY)) ** 2);
   const cloud = sampleFractalNoise(x / 150 + seed * 7, y / 120);
-  return clamp(1.2 - distance / 450, 0.06, 1.2) * (1 + 0.55 * cloud);
+  return clamp(1.08 - distance / 470, 0.05) * (1 + 0.55 * cloud);
 }
 
 /** Renders `artwork` as embossed gold foil on a night sky. */
@@ -82,13 +99,13 @@ export function renderFoil(artwork: FoilArtwork): Uint8ClampedArray {
     const shape = subject[shapeIndex];
     const direction = directions[shapeIndex];
     let coverage = readChannel(subjectMask, pixel, 0);
-    let level = 0.56 + 0.13 * Math.sin((0.7 * x + y) / 120 + seed);
-    level += 0.2 * readChannel(subjectMask, pixel, 2) + 0.03 * sampleNoise(x / 1.6, y / 1.6);
+    let level = 0.64 + 0.1 * Math.sin((0.7 * x + y) / 120 + seed);
 
     if (shape && direction) {
       const shade = surface.shade[pixel] ?? 0;
-      const across =
-        y * direction.cosine - x * direction.sine + 0.7 * (surface.heightMap[pixel] ?? 0);
+      // Dark shapes are hatched on their lit side, so their lines bend the other way.
+      const bend = (isDark[shapeIndex] ? -0.4 : 0.4) * (surface.heightMap[pixel] ?? 0);
+      const across = y * direction.cosine - x * direction.sine + bend;
       const formTone = (shape.flatTone ?? shade - LEVEL_SHADE) * (shape.halfShading ? 0.55 : 1);
       const tone = formTone + 0.34 * (surface.shadow[pixel] ?? 0);
       if (isDark[shapeIndex]) {
@@ -98,14 +115,18 @@ export function renderFoil(artwork: FoilArtwork): Uint8ClampedArray {
         const texture = shape.texture ? 0.2 * sampleNoise(across / 2.6, (x + y) / 15) : 0;
         const engraving = shape.color === 'skin' ? 0 : 0.7 * (tone - 0.08) + texture;
         coverage *= 1 - 0.9 * sampleHatching(across, 4.6, Math.min(engraving, 0.5));
-        level -= 0.52 * tone;
+        // The reflection band shifts with the slope of the surface, as it does on polished metal.
+        const reflection = 0.09 * Math.sin((x + 0.6 * y) / 42 + 7 * shade + seed);
+        level += reflection + 0.22 * readChannel(subjectMask, pixel, 2) - 0.1 - 0.58 * tone;
       }
     }
     const inverse = 1 - readChannel(subjectMask, pixel, 0);
     coverage = interpolate(coverage, inverse, readChannel(detailMask, pixel, 0));
     coverage = Math.max(coverage, readChannel(ornamentMask, pixel, 0));
 
-    const glow = computeGlow(x, y, artwork) * (1 - 0.72 * readChannel(detailMask, pixel, 1));
+    const exposure = 1 - readChannel(detailMask, pixel, 1);
+    const glow = computeGlow(x, y, artwork) * interpolate(0.25, 1, exposure);
+    coverage = interpolate(coverage, 1, 0.17 * exposure * readChannel(ornamentMask, pixel, 1));
     for (let channel = 0; channel < 3; channel++) {
       const sky = interpolate(NIGHT[channel] ?? 0, glowChannels[channel] ?? 0, glow);
       color[channel] = interpolate(sky, sampleFoil(level, channel), coverage);

@@ -52,7 +52,7 @@ export function drawLabels({ number, name, rank, suit }: Card): Shape[] {
     ...drawMoonPhases(NUMBER_Y, 80, 14),
     createPatch(traceText(name.toUpperCase(), [CENTER_X, 916], titleStyle).path, 'foil'),
     createPatch(rankText.path, 'foil'),
-    ...drawPip(suit, [CENTER_X + rankText.width / 2 + 4, RANK_Y], 31, 'foil'),
+    ...drawPip(suit, [CENTER_X + Math.min(rankText.width, 34) / 2 + 6, RANK_Y], 31, 'foil'),
     ...addMirrorImage([
       createLine(`M186 ${RANK_Y}H310`, 'foil', 1.2),
       createPatch([traceSparkle([180, RANK_Y], 11), traceEllipse([310, RANK_Y], 2.5)], 'foil'),

@@ -2,7 +2,9 @@ import { createLine, createPatch, type Shape } from '../drawing/shape';
 import { getCyclicItem, getPolarPoint, type Point, repeat } from '../geometry/math';
 import { traceEllipse, traceRay, traceRectangle, traceSparkle, traceStar } from '../geometry/paths';
 import type { Random } from '../geometry/random';
+import { CENTER_X } from '../raster/canvas';
 
+export const HALO_CENTER: Point = [CENTER_X, 500];
 export const HALO_RADIUS = 300;
 const INNER_RADIUS = 278;
 
@@ -27,7 +29,7 @@ export function drawHalo(center: Point, top: number, bottom: number): Shape[] {
   );
   const clipPaths = [traceRectangle([48, top], 654, bottom - top)];
   return [
-    createLine(rays, 'foil', 1.1, { opacity: 0.55, clipPaths }),
+    createLine(rays, 'foil', 1.1, { opacity: 0.7, clipPaths }),
     createLine(traceEllipse(center, HALO_RADIUS), 'foil', 2.6),
     createLine(traceEllipse(center, INNER_RADIUS), 'foil', 0.9, { opacity: 0.6 }),
     createPatch(dots, 'foil'),
@@ -39,7 +41,8 @@ export function drawStarField(center: Point, bottom: number, random: Random): Sh
   return repeat(190, (index) => {
     const position: Point = [random(58, 692), random(60, bottom)];
     const distance = Math.hypot(position[0] - center[0], position[1] - center[1]);
-    if (distance < HALO_RADIUS + 40) return [];
+    const isBehindMoons = position[1] < 140 && Math.abs(position[0] - CENTER_X) < 210;
+    if (distance < HALO_RADIUS + 40 || isBehindMoons) return [];
     return index % 9
       ? createPatch(traceEllipse(position, random(0.7, 1.8)), 'foil', { opacity: random(0.4, 1) })
       : createPatch(traceSparkle(position, random(6, 12)), 'foil');

@@ -1,18 +1,18 @@
 import type { Card } from '../cards';
 import type { Shape } from '../drawing/shape';
 import { loadSubject, placeSubject } from '../drawing/subject';
-import { getCyclicItem, type Point } from '../geometry/math';
+import { getCyclicItem } from '../geometry/math';
 import { createRandom } from '../geometry/random';
 import { CENTER_X } from '../raster/canvas';
-import { type Composition, COMPOSITIONS } from './compositions';
+import { type Composition, COMPOSITIONS, MOTIFS } from './compositions';
 import { renderFoil } from './foil';
 import { drawBorder, drawLabels } from './frame';
-import { drawFigure, drawHalo, drawStarField } from './halo';
+import { drawFigure, drawHalo, drawStarField, HALO_CENTER } from './halo';
+import { addMotif } from './motifs';
 
-const HALO_CENTER: Point = [CENTER_X, 500];
 /** Distance from the centre of the 600-unit subject box to its baseline. */
 const BASELINE_OFFSET = 280;
-const GLOW_COLORS = ['#2c2a68', '#18326e', '#42225c', '#12425c', '#18326e'];
+const GLOW_COLORS = ['#2c2a68', '#18326e', '#42225c', '#12425c', '#1b2a5e'];
 
 function drawSubject(cardNumber: number): Shape[] {
   const { shapes, isVariant } = loadSubject('nocturne', cardNumber);
@@ -27,7 +27,7 @@ function drawSubject(cardNumber: number): Shape[] {
 
 export function renderNocturneCard(card: Card): Uint8ClampedArray {
   return renderFoil({
-    subject: drawSubject(card.number),
+    subject: addMotif(drawSubject(card.number), MOTIFS[card.number]),
     ornaments: [
       ...drawStarField(HALO_CENTER, 850, createRandom(card.number)),
       drawFigure(HALO_CENTER, card.number),

@@ -8,8 +8,14 @@ export interface HatchDirection {
   sine: number;
 }
 
+/**
+ * Orients the hatch angle so that the coordinate across the lines increases towards the light.
+ * Adding height to that coordinate then crowds the lines in shadow, and cannot fold them there.
+ */
 export function getHatchDirection({ hatchAngle = DEFAULT_HATCH_ANGLE }: Shape): HatchDirection {
-  return { cosine: Math.cos(toRadians(hatchAngle)), sine: Math.sin(toRadians(hatchAngle)) };
+  const cosine = Math.cos(toRadians(hatchAngle));
+  const sine = Math.sin(toRadians(hatchAngle));
+  return sine > cosine ? { cosine, sine } : { cosine: -cosine, sine: -sine };
 }
 
 /**

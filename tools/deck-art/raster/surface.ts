@@ -21,11 +21,11 @@ export interface Surface {
 }
 
 function renderShapeIndices(shapes: Shape[]): Int32Array {
-  const markup = serializeShapes(shapes, (shape, shapeIndex) =>
-    isOutlinedFill(shape)
-      ? { color: `#${(shapeIndex + 1).toString(16).padStart(6, '0')}` }
-      : undefined,
-  );
+  const markup = serializeShapes(shapes, (shape, shapeIndex) => {
+    const color = `#${(shapeIndex + 1).toString(16).padStart(6, '0')}`;
+    // The outline assigns a shape's antialiased edge pixels to it, which avoids a jagged fringe.
+    return isOutlinedFill(shape) ? { color, outline: { color, width: 0.7 } } : undefined;
+  });
   const rgba = rasterizeMarkup(`<g shape-rendering="crispEdges">${markup}</g>`, '#000000');
   const view = new DataView(rgba.buffer, rgba.byteOffset);
   return new Int32Array(PIXEL_COUNT).map((_, pixel) => (view.getUint32(pixel * 4) >>> 8) - 1);

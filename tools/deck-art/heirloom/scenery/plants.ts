@@ -5,15 +5,17 @@ import { samplePath, traceEllipse, traceLeaf, traceTube } from '../../geometry/p
 import { createRandom } from '../../geometry/random';
 import { applyHaze } from './depth';
 
-const GRASS_COLORS = ['darkGreen', 'green', 'lightGreen'];
+const GRASS_COLORS = ['green', 'lightGreen', '#9dbb70'];
 
-function drawBlades(count: number, height: number, colors = GRASS_COLORS): Shape[] {
+function drawBlades(count: number, height: number): Shape[] {
   const random = createRandom(count + height);
   return repeat(count, (index) => {
     const x = random(-34, 34);
     const length = height * random(0.5, 1);
     const spine = `M${x} 0q${x * 0.1} ${-length * 0.7} ${x * 0.9 + random(-16, 16)} ${-length}`;
-    return createSolid(traceTube(spine, 8, 0.6), getCyclicItem(colors, index), { hatchAngle: 80 });
+    return createSolid(traceTube(spine, 11, 0.6), getCyclicItem(GRASS_COLORS, index), {
+      halfShading: true,
+    });
   });
 }
 
@@ -26,7 +28,7 @@ export function drawWildflowers(...colors: string[]): Shape[] {
     [26, -26],
   ];
   return [
-    ...drawBlades(14, 84),
+    ...drawBlades(10, 84),
     createLine(
       heads.map(([x, y]) => `M${x * 0.4} 0Q${x * 0.5} ${y * 0.6} ${x} ${y}`),
       'darkGreen',
@@ -34,7 +36,7 @@ export function drawWildflowers(...colors: string[]): Shape[] {
     ),
     ...heads.flatMap((head, index) => {
       const color = getCyclicItem(colors, index);
-      return drawDaisy(head, 17 - index, color, color === 'white' ? 10 : 6);
+      return drawDaisy(head, 22 - index, color, color === 'white' ? 10 : 6);
     }),
   ];
 }
@@ -62,9 +64,9 @@ export function drawFern(): Shape[] {
     'M0 0Q56-54 112-40',
   ];
   return fronds.flatMap((spine, frondIndex) => {
-    const leaflets = samplePath(spine, 13).flatMap(({ point, angle, fraction }) =>
+    const leaflets = samplePath(spine, 10).flatMap(({ point, angle, fraction }) =>
       [-64, 64].map((spread) =>
-        traceLeaf(point, 29 - 23 * fraction, 9 - 4 * fraction, angle + spread),
+        traceLeaf(point, 33 - 24 * fraction, 13 - 5 * fraction, angle + spread),
       ),
     );
     return [

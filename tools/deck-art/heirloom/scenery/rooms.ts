@@ -7,7 +7,7 @@ import {
   createSolid,
   type Shape,
 } from '../../drawing/shape';
-import { getCyclicItem, interpolate, type Point, repeat } from '../../geometry/math';
+import { getCyclicItem, getPolarPoint, interpolate, type Point, repeat } from '../../geometry/math';
 import {
   traceArch,
   traceEllipse,
@@ -114,17 +114,29 @@ export function drawVelvet(color: string): Shape[] {
   return [createFlat(CARD_PATH, color, 0.1, { depth: 0.7 }), ...folds];
 }
 
+/** Leaded panes around a rose window that forms a halo behind the subject. */
 export function drawStainedGlass(): Shape[] {
-  const colors = ['#f6dc8e', '#bcd8e6', '#f9eec6', '#eeb0a0', '#f9eec6', '#c5dcae', '#bcd8e6'];
+  const random = createRandom(36);
   const center: Point = [CENTER_X, OPENING_TOP + OPENING_RADIUS];
   const panes = repeat(13 * 21, (index) => {
     const [column, row] = [index % 13, Math.floor(index / 13)];
-    const x = CENTER_X + (column - 6 + (row % 2) / 2) * 48;
-    const y = 140 + row * 36;
-    const ring = Math.hypot(x - center[0], y - center[1]) / 44;
-    return createFlat(`M${x} ${y - 36}l24 36l-24 36l-24-36Z`, getCyclicItem(colors, ring));
+    const top = `M${CENTER_X + (column - 6 + (row % 2) / 2) * 48} ${104 + row * 36}`;
+    return createFlat(`${top}l24 36l-24 36l-24-36Z`, mixColors('#9db4cf', '#dfe6e2', random()));
   });
-  return applyStyle(panes, { depth: 0.75 });
+  const petals = repeat(20, (index) =>
+    createFlat(traceLeaf(center, 226, 62, index * 18), index % 2 ? '#f9e6a8' : '#f3cf86'),
+  );
+  const roundels = repeat(36, (index) =>
+    createFlat(
+      traceEllipse(getPolarPoint(center, 245, index * 10), 13),
+      index % 2 ? '#d98a7c' : '#f9e6a8',
+    ),
+  );
+  const rose = [
+    createFlat(traceEllipse(center, OPENING_RADIUS), '#6f82b0'),
+    createFlat(traceEllipse(center, 228), '#a9bcd8'),
+  ];
+  return applyStyle([...panes, ...rose, ...roundels, ...petals], { depth: 0.6 });
 }
 
 export function drawCurtains(color: string): Shape[] {

@@ -9,10 +9,11 @@ import {
 import { getPolarPoint, type Point, repeat } from '../../geometry/math';
 import { traceEllipse, traceLeaf, tracePolygon, traceSparkle } from '../../geometry/paths';
 import { createRandom } from '../../geometry/random';
+import { CARD_PATH } from '../../raster/canvas';
 
 const SKY_GRADIENTS = {
   day: ['#7fb8e0', '#b5d9ec', '#e8f3f0', '#fffae2'],
-  dawn: ['#98c0dc', '#d8e4e8', '#fdeedd', '#ffcfae'],
+  dawn: ['#86b6e6', '#d3dff6', '#ffe4dc', '#ffcfa8'],
   gold: ['#e9bf70', '#f8dfa2', '#fff2c8', '#fffae4'],
   dusk: ['#9592c6', '#cdb8d6', '#f9d4cc', '#ffe2b4'],
   deep: ['#5590c6', '#74acd4', '#9cc8de', '#e2eee6'],
@@ -20,8 +21,10 @@ const SKY_GRADIENTS = {
 };
 
 export function drawSky(kind: keyof typeof SKY_GRADIENTS): Shape {
-  return createFlat('M0 0H750V800H0Z', 'white', 0.24, {
-    gradient: SKY_GRADIENTS[kind],
+  const stops = SKY_GRADIENTS[kind];
+  return createFlat(CARD_PATH, 'white', 0.26, {
+    // The last colour is reached at the horizon, three quarters of the way down.
+    gradient: [...stops, ...stops.slice(-1)],
     texture: 'sky',
     hatchAngle: 0,
     depth: 1,
@@ -32,9 +35,9 @@ export function drawSky(kind: keyof typeof SKY_GRADIENTS): Shape {
 export function drawCloud([x, y]: Point, width: number, color = 'white'): Shape[] {
   const random = createRandom(x * 7 + y);
   const banks = [
-    { offset: -0.06, spread: 0.5, rise: 0.2 },
-    { offset: 0.14, spread: 0.5, rise: 0.11 },
-    { offset: -0.14, spread: 0.56, rise: 0.05 },
+    { offset: random(-0.2, 0), spread: 0.42, rise: random(0.08, 0.22) },
+    { offset: random(0.08, 0.24), spread: 0.46, rise: random(0.06, 0.18) },
+    { offset: random(-0.22, 0.1), spread: 0.56, rise: 0.04 },
   ].map(({ offset, spread, rise }) => {
     const puffs = repeat(9, (index) => {
       const envelope = Math.sin(((index + 0.5) / 9) * Math.PI);
@@ -46,9 +49,13 @@ export function drawCloud([x, y]: Point, width: number, color = 'white'): Shape[
       );
     });
     const streak = traceLeaf([x + width * (offset - 0.44), y - 2], width * 0.88, width * 0.06, 0);
-    return createSolid([...puffs, streak], color, { hatchAngle: 0, halfShading: true });
+    return createSolid([...puffs, streak], color, { hatchAngle: 0 });
   });
-  return applyStyle(banks, { depth: 0.85 });
+  const wisps = repeat(2, (index) => {
+    const start: Point = [x + width * random(-0.5, 0), y + 18 + index * 15];
+    return traceLeaf(start, width * random(0.3, 0.6), width * 0.025, 0);
+  });
+  return applyStyle([...banks, createPatch(wisps, color, { opacity: 0.7 })], { depth: 0.78 });
 }
 
 export function drawGlow(center: Point, radius: number, color: string, opacity = 1): Shape {

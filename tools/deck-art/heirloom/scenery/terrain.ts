@@ -35,7 +35,7 @@ function traceRidge(baseY: number, amplitude: number, roughness = 0): string {
   return tracePolygon([...crest, [750, 960], [0, 960]]);
 }
 
-export function drawHills(baseY: number, amplitude: number, color = '#c3d4dc'): Shape[] {
+export function drawHills(baseY: number, amplitude: number, color = '#b4cde0'): Shape[] {
   return [
     createFlat(
       traceRidge(baseY - 22, amplitude * 1.3, 14),
@@ -63,12 +63,12 @@ export function drawPeaks(summits: Point[], baseY: number): Shape[] {
     const shadedFace = tracePolygon([...traceSlope(0.1, 22).reverse(), ...traceSlope(0.95, 13)]);
     const snow = traceScallop([x, y], [120, (baseY - y) * 0.32], 17, createRandom(x));
     return [
-      createFlat(outline, '#aebbd0', 0.08, { hatchAngle: -55 }),
-      createFlat(shadedFace, '#8f9fbd', 0.3, { hatchAngle: 55 }),
+      createFlat(outline, '#97abd8', 0.08, { hatchAngle: -55 }),
+      createFlat(shadedFace, '#6b7fb8', 0.3, { hatchAngle: 55 }),
       createPatch(snow, '#ffffff', { clipPaths: [outline], opacity: 0.8 }),
     ];
   });
-  return applyHaze(peaks, 0.9);
+  return applyHaze(peaks, 0.8);
 }
 
 /** Three rolling bands of fields, divided by hedgerows. */

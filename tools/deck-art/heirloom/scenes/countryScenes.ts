@@ -3,6 +3,7 @@ import {
   drawChurch,
   drawFence,
   drawPicketFence,
+  drawRotunda,
   drawVillage,
   drawWindmill,
 } from '../scenery/buildings';
@@ -59,13 +60,13 @@ export const COUNTRY_SCENES: SceneTable = {
       drawGround(776, 'meadow'),
       drawTrack('M720 764C560 790 700 860 0 884', 130),
     ],
-    inFront: [placeProp(drawWildflowers('red', 'white'), [680, 944], -0.8, 0.1)],
+    inFront: [placeProp(drawWildflowers('red', 'white'), [680, 944], -1.0, 0.2)],
   }),
   // Clover
   2: () => ({
     behind: [
       drawSky('gold'),
-      drawLowSun([600, 640]),
+      drawLowSun([620, 590]),
       drawCloud([130, 330], 260),
       drawCloud([620, 230], 220),
       drawHills(670, 50, '#d3d6c2'),
@@ -74,8 +75,8 @@ export const COUNTRY_SCENES: SceneTable = {
       drawFlowerScatter(810, 'white', 'gold'),
     ],
     inFront: [
-      placeProp(drawWildflowers('white'), [70, 944], 0.75, 0.1),
-      placeProp(drawWildflowers('gold', 'white'), [680, 944], -0.7, 0.1),
+      placeProp(drawWildflowers('white'), [70, 944], 0.95, 0.2),
+      placeProp(drawWildflowers('gold', 'white'), [680, 944], -0.9, 0.2),
     ],
   }),
   // House
@@ -93,8 +94,8 @@ export const COUNTRY_SCENES: SceneTable = {
       drawTrack('M375 780Q370 880 380 990', 220),
     ],
     inFront: [
-      placeProp(drawRoseBush('rose'), [70, 944], 0.7, 0.1),
-      placeProp(drawRoseBush('red'), [680, 944], -0.7, 0.1),
+      placeProp(drawRoseBush('rose'), [70, 944], 0.9, 0.2),
+      placeProp(drawRoseBush('red'), [680, 944], -0.9, 0.2),
     ],
   }),
   // Tree
@@ -112,7 +113,7 @@ export const COUNTRY_SCENES: SceneTable = {
     ],
     inFront: [
       placeProp(drawToadstools(), [70, 944], 1.1, 0.1),
-      placeProp(drawWildflowers('blue', 'white'), [680, 944], -0.8, 0.1),
+      placeProp(drawWildflowers('blue', 'white'), [680, 944], -1.0, 0.2),
     ],
   }),
   // Snake
@@ -120,7 +121,10 @@ export const COUNTRY_SCENES: SceneTable = {
     behind: [
       drawSky('gold'),
       drawCloud([140, 320], 250),
-      drawHills(650, 90, '#d6cdb8'),
+      drawFlock([560, 540], 4),
+      drawHills(650, 80, '#cfcdb4'),
+      drawFields(690),
+      placeProp(drawRotunda(), [610, 700], 0.7, 0.74),
       placeProp(drawPoplar(), [96, 740], 0.85, 0.7),
       placeProp(drawPoplar(), [140, 744], 0.6, 0.7),
       drawGround(750, 'sand'),
@@ -128,7 +132,7 @@ export const COUNTRY_SCENES: SceneTable = {
       placeProp(drawBough('summer'), [714, 84], 1, 0.25),
     ],
     inFront: [
-      placeProp(drawFern(), [70, 944], 0.8, 0.1),
+      placeProp(drawFern(), [70, 944], 1.0, 0.2),
       placeProp(drawRocks(), [650, 932], 0.6, 0.2),
     ],
   }),
@@ -145,8 +149,8 @@ export const COUNTRY_SCENES: SceneTable = {
       drawGround(790, 'stubble'),
     ],
     inFront: [
-      placeProp(drawWildflowers('red', 'blue'), [70, 944], 0.8, 0.1),
-      placeProp(drawWildflowers('red'), [680, 944], -0.7, 0.1),
+      placeProp(drawWildflowers('red', 'blue'), [70, 944], 1.0, 0.2),
+      placeProp(drawWildflowers('red'), [680, 944], -0.9, 0.2),
     ],
   }),
   // Birds
@@ -178,8 +182,8 @@ export const COUNTRY_SCENES: SceneTable = {
       drawFlowerScatter(796, 'white', 'gold'),
     ],
     inFront: [
-      placeProp(drawWildflowers('white', 'rose'), [70, 944], 0.85, 0.1),
-      placeProp(drawWildflowers('gold', 'white'), [680, 944], -0.7, 0.1),
+      placeProp(drawWildflowers('white', 'rose'), [70, 944], 1.05, 0.2),
+      placeProp(drawWildflowers('gold', 'white'), [680, 944], -0.9, 0.2),
     ],
   }),
   // Fox
@@ -207,14 +211,15 @@ export const COUNTRY_SCENES: SceneTable = {
           [610, 320],
           [390, 400],
         ],
-        740,
+        800,
       ),
-      drawFirWood(752, 0.5, 0.78),
+      drawFirWood(730, 0.42, 0.88),
+      drawFirWood(782, 0.56, 0.72),
       placeProp(drawFir(), [690, 790], 1.5, 0.55),
       drawGround(780, 'heath'),
     ],
     inFront: [
-      placeProp(drawFern(), [70, 944], 0.7, 0.1),
+      placeProp(drawFern(), [70, 944], 0.9, 0.2),
       placeProp(drawToadstools(), [650, 930], 0.9, 0.1),
     ],
   }),
@@ -231,15 +236,15 @@ export const COUNTRY_SCENES: SceneTable = {
       placeProp(drawBough('autumn'), [714, 84], 1, 0.25),
     ],
     inFront: [
-      placeProp(drawWildflowers('gold', 'white'), [70, 944], 0.85, 0.1),
-      placeProp(drawWildflowers('blue'), [680, 944], -0.7, 0.1),
+      placeProp(drawWildflowers('gold', 'white'), [70, 944], 1.05, 0.2),
+      placeProp(drawWildflowers('blue'), [680, 944], -0.9, 0.2),
     ],
   }),
   // Tower
   19: () => ({
     behind: [
       drawSky('dusk'),
-      drawLowSun([140, 660]),
+      drawLowSun([150, 606]),
       drawCloud([600, 380], 290, '#fdeae0'),
       drawCloud([130, 300], 210, '#fdeae0'),
       drawFlock([510, 200], 6),
@@ -251,7 +256,7 @@ export const COUNTRY_SCENES: SceneTable = {
     ],
     inFront: [
       placeProp(drawRocks(), [96, 930], 0.9, 0.2),
-      placeProp(drawWildflowers('violet', 'white'), [680, 944], -0.75, 0.1),
+      placeProp(drawWildflowers('violet', 'white'), [680, 944], -0.95, 0.2),
     ],
   }),
   // Mountain
@@ -273,7 +278,7 @@ export const COUNTRY_SCENES: SceneTable = {
     ],
     inFront: [
       placeProp(drawRocks(), [620, 934], 0.8, 0.2),
-      placeProp(drawWildflowers('blue', 'white'), [70, 944], 0.6, 0.1),
+      placeProp(drawWildflowers('blue', 'white'), [70, 944], 0.8, 0.2),
     ],
     castsShadow: false,
   }),
@@ -291,8 +296,8 @@ export const COUNTRY_SCENES: SceneTable = {
       drawGround(720, 'meadow'),
     ],
     inFront: [
-      placeProp(drawWildflowers('red', 'white'), [70, 944], 0.85, 0.1),
-      placeProp(drawWildflowers('blue', 'gold'), [680, 944], -0.85, 0.1),
+      placeProp(drawWildflowers('red', 'white'), [70, 944], 1.05, 0.2),
+      placeProp(drawWildflowers('blue', 'gold'), [680, 944], -1.05, 0.2),
     ],
     castsShadow: false,
     baseline: 924,
@@ -312,8 +317,8 @@ export const COUNTRY_SCENES: SceneTable = {
       drawGround(780, 'heath'),
     ],
     inFront: [
-      placeProp(drawWildflowers('white'), [70, 944], 0.7, 0.1),
-      placeProp(drawWildflowers('violet', 'white'), [680, 944], -0.7, 0.1),
+      placeProp(drawWildflowers('white'), [70, 944], 0.9, 0.2),
+      placeProp(drawWildflowers('violet', 'white'), [680, 944], -0.9, 0.2),
     ],
   }),
 };

@@ -23,8 +23,8 @@ export const GARDEN_SCENES: SceneTable = {
       drawTrack('M375 720V990', 620),
     ],
     inFront: [
-      placeProp(drawWildflowers('red', 'gold'), [70, 944], 0.65, 0.1),
-      placeProp(drawWildflowers('rose', 'violet'), [680, 944], -0.65, 0.1),
+      placeProp(drawWildflowers('red', 'gold'), [70, 944], 0.85, 0.2),
+      placeProp(drawWildflowers('rose', 'violet'), [680, 944], -0.85, 0.2),
     ],
   }),
   // Man
@@ -75,8 +75,8 @@ export const GARDEN_SCENES: SceneTable = {
       drawGround(838, 'lawn'),
     ],
     inFront: [
-      placeProp(drawFern(), [70, 944], 0.6, 0.1),
-      placeProp(drawWildflowers('violet', 'blue'), [680, 944], -0.7, 0.1),
+      placeProp(drawFern(), [70, 944], 0.8, 0.2),
+      placeProp(drawWildflowers('violet', 'blue'), [680, 944], -0.9, 0.2),
     ],
   }),
 };

@@ -81,7 +81,7 @@ export const SKY_AND_WATER_SCENES: SceneTable = {
       drawLake(776),
       placeProp(drawLilyPads(), [520, 904], 0.9, 0.25),
     ],
-    inFront: [placeProp(drawReeds(), [70, 944], 0.95, 0.1)],
+    inFront: [placeProp(drawReeds(), [70, 944], 1.05, 0.2)],
     castsShadow: false,
   }),
   // Sun
@@ -140,7 +140,7 @@ export const SKY_AND_WATER_SCENES: SceneTable = {
   35: () => ({
     behind: [
       drawSky('dawn'),
-      drawLowSun([150, 650]),
+      drawLowSun([230, 660]),
       drawCloud([130, 340], 250),
       drawCloud([620, 250], 240),
       drawFlock([520, 370], 4),
