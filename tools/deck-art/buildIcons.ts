@@ -6,7 +6,7 @@ import { serializeGoldKey, serializeKeySilhouette } from './icons/cloverKey';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../assets');
 /** Keeps the key inside the circle, 66/108 of the width, that every Android launcher shows. */
-const ADAPTIVE_SCALE = 0.66;
+const ADAPTIVE_SCALE = 0.68;
 
 const TABLE = `
   <radialGradient id="table" cy=".4" r=".75">
@@ -25,7 +25,7 @@ function scaleMarkup(markup: string, scale: number): string {
 function serializeSplash(ringColor: string): string {
   return `${TABLE}<circle r="476" fill="url(#table)"/>
     <circle r="498" fill="none" stroke="${ringColor}" stroke-width="8"/>
-    ${scaleMarkup(KEY_WITH_SHADOW, 0.88)}`;
+    ${scaleMarkup(KEY_WITH_SHADOW, 0.92)}`;
 }
 
 function createImage(markup: string) {
@@ -36,7 +36,7 @@ function createImage(markup: string) {
 async function buildIcons() {
   const background = `${TABLE}<rect x="-512" y="-512" width="1024" height="1024" fill="url(#table)"/>`;
   const images = {
-    icon: createImage(background + scaleMarkup(KEY_WITH_SHADOW, 1.04)).removeAlpha(),
+    icon: createImage(background + scaleMarkup(KEY_WITH_SHADOW, 1.12)).removeAlpha(),
     'adaptive-icon': createImage(scaleMarkup(KEY_WITH_SHADOW, ADAPTIVE_SCALE)),
     'monochrome-icon': createImage(scaleMarkup(serializeKeySilhouette('#fff'), ADAPTIVE_SCALE)),
     'splash-light': createImage(serializeSplash('#b9852f')),

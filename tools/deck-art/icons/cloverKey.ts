@@ -2,7 +2,8 @@ import { repeat } from '../geometry/math';
 import { traceEllipse, traceRectangle } from '../geometry/paths';
 
 const LEAF_HALF = 'M0-14C-34-58-104-92-104-156C-104-218-26-232 0-176Z';
-const LEAF = `${LEAF_HALF.slice(0, -1)}C26-232 104-218 104-156C104-92 34-58 0-14Z`;
+const LEAF =
+  'M0-14C-34-58-104-92-104-156C-104-218-26-232 0-176C26-232 104-218 104-156C104-92 34-58 0-14Z';
 const LEAF_OPENING =
   'M0-70C-26-96-66-118-66-155C-66-188-20-190 0-140C20-190 66-188 66-155C66-118 26-96 0-70Z';
 const BIT = 'M20 404H146V446H106V474H146V516H118V544H20Z';
@@ -19,9 +20,9 @@ function serializeLeaves(leafMarkup: string): string {
   );
 }
 
-/** Centres the key on the origin, on a diagonal, inside a circle of radius 440. */
+/** Centres the key on the origin, on a diagonal, inside a circle of radius 420. */
 function orientKey(markup: string): string {
-  return `<g transform="rotate(-40) translate(0 -182)">${markup}</g>`;
+  return `<g transform="rotate(-40) translate(-6 -172)">${markup}</g>`;
 }
 
 export function serializeKeySilhouette(color: string): string {

@@ -39,8 +39,7 @@ export const MOTIFS: Record<number, Motif> = {
   13: 'clouds',
   17: 'waves',
   18: 'laurel',
-  19: 'clouds',
-  21: 'clouds',
+
   24: 'laurel',
   26: 'laurel',
   27: 'laurel',

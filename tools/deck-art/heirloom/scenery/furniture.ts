@@ -1,9 +1,11 @@
+import { drawDaisy, drawSprig } from '../../drawing/botanicals';
 import {
   applyStyle,
   createFlat,
   createLine,
   createPatch,
   createSolid,
+  placeShapes,
   type Shape,
 } from '../../drawing/shape';
 import { repeat } from '../../geometry/math';
@@ -76,6 +78,21 @@ export function drawStraw(): Shape[] {
     ),
   );
   return applyStyle(stalks, SURFACE_STYLE);
+}
+
+export function drawVase(): Shape[] {
+  const body =
+    'M-44-160Q-26-140-34-122C-96-100-84-40-34-16L-48 0Q0 10 48 0L34-16C84-40 96-100 34-122Q26-140 44-160Z';
+  const garland = drawSprig('M0-66Q-30-60-54-76', 4, 20, ['blue']);
+  return [
+    createPatch(traceEllipse([26, -2], 78, 13), 'ink', { opacity: 0.22 }),
+    createSolid(body, 'white', { hatchAngle: 80 }),
+    createLine(['M-70-112Q0-94 70-112', 'M-60-34Q0-16 60-34'], 'navy', 7, { clipPaths: [body] }),
+    ...garland,
+    ...placeShapes(garland, [0, 0], -1),
+    ...drawDaisy([0, -66], 20, 'blue', 8),
+    createSolid(traceRectangle([-50, -166], 100, 11, 5), 'gold'),
+  ];
 }
 
 export function drawCandle(): Shape[] {

@@ -143,7 +143,7 @@ export function drawCurtains(color: string): Shape[] {
   const folds = repeat(6, (index) => {
     const fraction = 1 - index / 5;
     const [top, tie, hem] = [
-      interpolate(30, 226, fraction),
+      interpolate(30, 196, fraction),
       interpolate(34, 66, fraction),
       interpolate(30, 108, fraction),
     ];

@@ -121,7 +121,7 @@ export const COUNTRY_SCENES: SceneTable = {
     behind: [
       drawSky('gold'),
       drawCloud([140, 320], 250),
-      drawFlock([560, 540], 4),
+      drawFlock([570, 470], 4),
       drawHills(650, 80, '#cfcdb4'),
       drawFields(690),
       placeProp(drawRotunda(), [610, 700], 0.7, 0.74),

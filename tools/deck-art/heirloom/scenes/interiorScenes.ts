@@ -9,6 +9,7 @@ import {
   drawStraw,
   drawTable,
   drawTiledFloor,
+  drawVase,
 } from '../scenery/furniture';
 import {
   drawArchway,
@@ -40,9 +41,13 @@ export const INTERIOR_SCENES: SceneTable = {
     behind: [
       drawWallpaper('#ead9b4'),
       drawArchway([drawSky('day'), ...drawHills(730, 60)]),
-      drawLaceCloth('#a9c0a4'),
+      drawLaceCloth('#7fa383'),
       drawCurtains('red'),
     ],
+    inFront: [placeProp(drawVase(), [375, 898], 0.98, 0)],
+    baseline: 828,
+    scale: 1,
+    castsShadow: false,
   }),
   // Whip
   11: () => ({

@@ -73,16 +73,16 @@ export const SKY_AND_WATER_SCENES: SceneTable = {
     behind: [
       drawSky('deep'),
       drawCloud([610, 280], 260),
-      drawCloud([110, 470], 220),
+      drawCloud([110, 300], 220),
       drawFlock([520, 140], 3),
       drawHills(690, 40),
       drawFields(712),
-      placeProp(drawWindmill(), [620, 730], 0.75, 0.72),
-      drawLake(776),
-      placeProp(drawLilyPads(), [520, 904], 0.9, 0.25),
+      drawLake(762),
+      placeProp(drawLilyPads(), [250, 806], 0.5, 0.5),
+      drawGround(858, 'lawn'),
     ],
-    inFront: [placeProp(drawReeds(), [70, 944], 1.05, 0.2)],
-    castsShadow: false,
+    inFront: [placeProp(drawReeds(), [60, 944], 0.8, 0.2)],
+    baseline: 892,
   }),
   // Sun
   31: () => ({
