@@ -1,0 +1,5 @@
+/** Metro asset ids of one built-in card. */
+export interface BundledImage {
+  full: number;
+  thumbnail: number;
+}

@@ -1,0 +1,6 @@
+export interface CardNote {
+  cardNumber: number;
+  text: string;
+  keywords: string[];
+  updatedAt: number;
+}

@@ -1,0 +1,4 @@
+export interface LessonCompletion {
+  lessonId: string;
+  updatedAt: number;
+}

@@ -1,0 +1,7 @@
+export interface SavedPair {
+  id: string;
+  subjectCardNumber: number;
+  modifierCardNumber: number;
+  createdAt: number;
+  updatedAt: number;
+}

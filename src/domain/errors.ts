@@ -1,0 +1,15 @@
+export class StorageFullError extends Error {
+  override name = 'StorageFull';
+
+  constructor(options?: ErrorOptions) {
+    super('The device has no free space for the write.', options);
+  }
+}
+
+export class NewerDatabaseError extends Error {
+  override name = 'NewerDatabase';
+
+  constructor(storedVersion: number, supportedVersion: number) {
+    super(`Database version ${storedVersion} exceeds supported version ${supportedVersion}.`);
+  }
+}
