@@ -1,0 +1,59 @@
+import type { ReadingDependency, ReadingRepository } from '@/domain/repositories/ReadingRepository';
+
+import type { SqliteConnection } from '../SqliteConnection';
+import { selectNumber, upsertRow } from '../sqlStatements';
+import { toReading, toReadingRow, type ReadingRow } from './readingRow';
+
+export function createReadingRepository(connection: SqliteConnection): ReadingRepository {
+  return {
+    async findById(id) {
+      const [row] = await connection.getAllAsync<ReadingRow>(
+        'SELECT * FROM readings WHERE id = ?',
+        [id],
+      );
+      return row ? toReading(row) : null;
+    },
+
+    async listDrafts() {
+      const rows = await connection.getAllAsync<ReadingRow>(
+        `SELECT * FROM readings WHERE status = 'draft' ORDER BY updated_at DESC`,
+        [],
+      );
+      return rows.map(toReading);
+    },
+
+    countSaved: () =>
+      selectNumber(connection, `SELECT count(*) FROM readings WHERE status = 'saved'`),
+
+    save: (reading) => upsertRow(connection, 'readings', toReadingRow(reading)),
+
+    async delete(id) {
+      await connection.runAsync('DELETE FROM readings WHERE id = ?', [id]);
+    },
+
+    countDependents(dependency) {
+      const { columnName, id } = getForeignKey(dependency);
+      return selectNumber(connection, `SELECT count(*) FROM readings WHERE ${columnName} = ?`, [
+        id,
+      ]);
+    },
+
+    async deleteDependents(dependency) {
+      const { columnName, id } = getForeignKey(dependency);
+      await connection.runAsync(`DELETE FROM readings WHERE ${columnName} = ?`, [id]);
+    },
+
+    async moveToDeck(sourceDeckId, targetDeckId, updatedAt) {
+      await connection.runAsync(
+        'UPDATE readings SET deck_id = ?, updated_at = ? WHERE deck_id = ?',
+        [targetDeckId, updatedAt, sourceDeckId],
+      );
+    },
+  };
+}
+
+function getForeignKey(dependency: ReadingDependency) {
+  return 'deckId' in dependency
+    ? { columnName: 'deck_id', id: dependency.deckId }
+    : { columnName: 'spread_id', id: dependency.spreadId };
+}

@@ -1,0 +1,42 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { useServices } from '@/services/useServices';
+import { setReadingEdit } from '@/state/readingEditStore';
+
+/**
+ * The key prefix of every query over many readings. Each typed character invalidates it, so those
+ * queries subscribe only while their screen is focused, and reload when it is focused again.
+ */
+export const READING_LISTS_KEY = ['readingLists'];
+
+export function useDrafts() {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: [...READING_LISTS_KEY, 'drafts'],
+    queryFn: () => database.runQuery(({ readings }) => readings.listDrafts()),
+    subscribed: useIsFocused(),
+  });
+}
+
+export function useSavedReadingCount() {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: [...READING_LISTS_KEY, 'savedCount'],
+    queryFn: () => database.runQuery(({ readings }) => readings.countSaved()),
+    subscribed: useIsFocused(),
+  });
+}
+
+export function useDeleteReading() {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (readingId: string) =>
+      database.runInTransaction(({ readings }) => readings.delete(readingId)),
+    onSuccess: (_, readingId) => {
+      setReadingEdit(readingId, undefined);
+      return queryClient.invalidateQueries({ queryKey: READING_LISTS_KEY });
+    },
+  });
+}

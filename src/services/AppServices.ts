@@ -1,0 +1,14 @@
+import type { Database } from '@/domain/repositories/Database';
+import type { Clock } from '@/domain/services/Clock';
+import type { Haptics } from '@/domain/services/Haptics';
+import type { ImageStorage } from '@/domain/services/ImageStorage';
+import type { RandomSource } from '@/domain/services/RandomSource';
+
+/** Everything that the app needs from the device. Each entry point supplies its own. */
+export interface AppServices {
+  database: Database;
+  clock: Clock;
+  random: RandomSource;
+  haptics: Haptics;
+  imageStorage: ImageStorage;
+}
