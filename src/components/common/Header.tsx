@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useGoBack } from '@/hooks/useGoBack';
+import { commonStrings } from '@/strings/common';
+import { COMPACT_FONT_SCALE } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons on the right. */
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, actions }: HeaderProps) {
+  const goBack = useGoBack();
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  return (
+    <View className="flex-row items-center gap-2.5 px-4 pb-3 pt-2">
+      <IconButton icon="back" label={commonStrings.back} onPress={goBack} />
+      <View className="flex-1">
+        <AppText role="heading" variant="title" {...textProps}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="label" tone="muted" {...textProps}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}

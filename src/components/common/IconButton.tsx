@@ -1,0 +1,26 @@
+import { Pressable } from 'react-native';
+
+import type { IconName } from '@/theme/icons';
+
+import { Icon } from './Icon';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, disabled = false }: IconButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`h-11 w-11 items-center justify-center rounded-full border border-border bg-surface active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+    >
+      <Icon name={icon} />
+    </Pressable>
+  );
+}

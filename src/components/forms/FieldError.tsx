@@ -1,0 +1,10 @@
+import { AppText } from '../common/AppText';
+
+export function FieldError({ message }: { message: string | undefined }) {
+  if (!message) return null;
+  return (
+    <AppText role="alert" variant="label" tone="danger">
+      {message}
+    </AppText>
+  );
+}

@@ -1,0 +1,17 @@
+export const cardStrings = {
+  cardNumber: (cardNumber: number) => `Card ${cardNumber}`,
+  position: (positionNumber: number, label: string) => `${positionNumber} · ${label}`,
+  pair: (subjectName: string, modifierName: string) => `${subjectName} + ${modifierName}`,
+  house: (houseName: string) => `house of ${houseName}`,
+  positionNumber: (positionNumber: number) => `Position ${positionNumber}`,
+  alreadyPlaced: (cardName: string) => `${cardName}, already placed`,
+  highlighted: 'highlighted',
+  chosen: 'chosen',
+  playingCard: (playingCard: string) => `Playing card: ${playingCard}`,
+  timing: 'Timing',
+  yourNotes: 'Your notes',
+  fullMeaning: 'Combinations and notes',
+  askYourself: 'Ask yourself',
+  inThisHouse: 'In this house',
+  incompleteDeck: (cardCount: number) => `${cardCount} of 36`,
+};

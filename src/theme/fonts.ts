@@ -1,0 +1,14 @@
+import Feather from '@expo/vector-icons/Feather';
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+
+/** Keyed by the family names in tailwind.config.ts. */
+export const FONT_ASSETS = {
+  Figtree_400Regular,
+  Figtree_600SemiBold,
+  Fraunces_500Medium,
+  Fraunces_600SemiBold,
+  ...Feather.font,
+};
