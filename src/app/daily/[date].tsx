@@ -1,0 +1,1 @@
+export { DailyBoardScreen as default } from '@/features/board/screens/DailyBoardScreen';

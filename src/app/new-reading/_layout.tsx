@@ -1,0 +1,1 @@
+export { NewReadingLayout as default } from '@/features/readings/screens/NewReadingLayout';

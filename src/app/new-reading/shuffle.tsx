@@ -1,0 +1,1 @@
+export { ShuffleScreen as default } from '@/features/readings/screens/ShuffleScreen';

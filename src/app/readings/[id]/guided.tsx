@@ -1,0 +1,1 @@
+export { GuidedScreen as default } from '@/features/readings/screens/GuidedScreen';

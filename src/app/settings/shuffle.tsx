@@ -1,0 +1,1 @@
+export { ShuffleSettingsScreen as default } from '@/features/settings/screens/ShuffleSettingsScreen';
