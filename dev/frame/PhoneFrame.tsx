@@ -1,0 +1,68 @@
+import './frame.css';
+
+import { useState } from 'react';
+
+import {
+  FAULT_LABELS,
+  getSimulatedDate,
+  isFaultEnabled,
+  setFaultEnabled,
+  setSimulatedDate,
+  type Fault,
+} from '../faults';
+
+const MIN_FRAME_WINDOW_WIDTH = 1000;
+const PORTRAIT_SIZE = { width: 390, height: 844 };
+const LANDSCAPE_SIZE = { width: 844, height: 390 };
+
+export function shouldShowPhoneFrame(): boolean {
+  return window.self === window.top && window.innerWidth >= MIN_FRAME_WINDOW_WIDTH;
+}
+
+/** Shows the app in an iframe, so that it measures a phone-sized window. */
+export function PhoneFrame() {
+  const [isLandscape, setIsLandscape] = useState(false);
+  const [launchCount, setLaunchCount] = useState(0);
+  const restartApp = () => setLaunchCount(launchCount + 1);
+
+  return (
+    <main className="preview">
+      <iframe
+        key={launchCount}
+        title="Clover & Key"
+        src={window.location.href}
+        allow="camera"
+        style={isLandscape ? LANDSCAPE_SIZE : PORTRAIT_SIZE}
+      />
+      <aside>
+        <h1>Clover &amp; Key</h1>
+        <p>A browser preview of the phone app. Its data stays in this browser.</p>
+        <button onClick={() => setIsLandscape(!isLandscape)}>Rotate the phone</button>
+        <button onClick={restartApp}>Restart the app</button>
+
+        <h2>Simulate</h2>
+        {(Object.keys(FAULT_LABELS) as Fault[]).map((fault) => (
+          <label key={fault}>
+            <input
+              type="checkbox"
+              defaultChecked={isFaultEnabled(fault)}
+              onChange={(event) => setFaultEnabled(fault, event.target.checked)}
+            />
+            {FAULT_LABELS[fault]}
+          </label>
+        ))}
+        <label>
+          Date
+          <input
+            type="date"
+            defaultValue={getSimulatedDate()}
+            onChange={(event) => {
+              setSimulatedDate(event.target.value);
+              restartApp();
+            }}
+          />
+        </label>
+      </aside>
+    </main>
+  );
+}

@@ -1,0 +1,17 @@
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// The real sheet waits for native layout events. This double renders in the same portal at once.
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetDouble'));
+
+// FlashList renders only the items that fit its measured size, which is zero without a native view.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const listSize = { x: 0, y: 0, width: 390, height: 5000 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => listSize,
+    measureFirstChildLayout: () => listSize,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+  };
+});
