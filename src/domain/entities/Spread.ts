@@ -1,3 +1,8 @@
+export const MAX_SPREAD_NAME_LENGTH = 40;
+export const MAX_SPREAD_PURPOSE_LENGTH = 280;
+export const MAX_POSITION_LABEL_LENGTH = 24;
+export const MAX_POSITION_PROMPT_LENGTH = 160;
+
 export const LAYOUT_TYPES = ['line', 'grid', 'free'] as const;
 export type LayoutType = (typeof LAYOUT_TYPES)[number];
 
