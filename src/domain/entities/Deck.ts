@@ -1,6 +1,7 @@
 import { CARD_COUNT, CARD_NUMBERS } from './Card';
 
 export const FALLBACK_DECK_ID = 'heirloom';
+export const MAX_DECK_NAME_LENGTH = 40;
 /** The slot of the card back. Slots 1 to 36 hold the card of that number. */
 export const BACK_SLOT = 0;
 
