@@ -1,6 +1,8 @@
 import type { AppServices } from '@/services/AppServices';
 
+import { browserExportFiles } from './stand-ins/browserExportFiles';
 import { browserRandomSource } from './stand-ins/browserRandomSource';
+import { browserSharing } from './stand-ins/browserSharing';
 import { createPreviewDatabase } from './stand-ins/createPreviewDatabase';
 import { loadImageStorage } from './stand-ins/loadImageStorage';
 import { simulatedClock } from './stand-ins/simulatedClock';
@@ -11,6 +13,8 @@ export async function loadPreviewServices(): Promise<AppServices> {
     database: createPreviewDatabase(),
     clock: simulatedClock,
     random: browserRandomSource,
+    exportFiles: browserExportFiles,
+    sharing: browserSharing,
     haptics: { play: () => undefined },
     imageStorage,
   };

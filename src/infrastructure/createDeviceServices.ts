@@ -6,12 +6,16 @@ import { createSqliteDatabase } from './database/createSqliteDatabase';
 import { deviceHaptics } from './device/deviceHaptics';
 import { deviceRandomSource } from './device/deviceRandomSource';
 import { createImageStorage } from './filesystem/createImageStorage';
+import { createExportFiles } from './sharing/createExportFiles';
+import { deviceSharing } from './sharing/deviceSharing';
 
 export function createDeviceServices(): AppServices {
   return {
     database: createSqliteDatabase(() => openDatabaseAsync('clover-and-key.db')),
     clock: { getNow: () => new Date() },
     random: deviceRandomSource,
+    exportFiles: createExportFiles(deviceRandomSource.createId),
+    sharing: deviceSharing,
     haptics: deviceHaptics,
     imageStorage: createImageStorage(),
   };

@@ -1,14 +1,18 @@
 import type { Database } from '@/domain/repositories/Database';
 import type { Clock } from '@/domain/services/Clock';
+import type { ExportFiles } from '@/domain/services/ExportFiles';
 import type { Haptics } from '@/domain/services/Haptics';
 import type { ImageStorage } from '@/domain/services/ImageStorage';
 import type { RandomSource } from '@/domain/services/RandomSource';
+import type { Sharing } from '@/domain/services/Sharing';
 
 /** Everything that the app needs from the device. Each entry point supplies its own. */
 export interface AppServices {
   database: Database;
   clock: Clock;
   random: RandomSource;
+  exportFiles: ExportFiles;
+  sharing: Sharing;
   haptics: Haptics;
   imageStorage: ImageStorage;
 }

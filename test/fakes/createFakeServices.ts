@@ -2,15 +2,20 @@ import type { AppServices } from '@/services/AppServices';
 
 import { createFakeClock } from './createFakeClock';
 import { createFakeDatabase } from './createFakeDatabase';
+import { createFakeExportFiles } from './createFakeExportFiles';
 import { createFakeImageStorage } from './createFakeImageStorage';
 import { createFakeRandomSource } from './createFakeRandomSource';
+import { createFakeSharing } from './createFakeSharing';
 
 export function createFakeServices() {
+  const exportFiles = createFakeExportFiles();
   const imageStorage = createFakeImageStorage();
   return {
     database: createFakeDatabase(),
     clock: createFakeClock(),
     random: createFakeRandomSource(),
+    exportFiles,
+    sharing: createFakeSharing(exportFiles),
     haptics: { play: jest.fn() },
     imageStorage,
   } satisfies AppServices;

@@ -3,6 +3,8 @@ import { FALLBACK_DECK_ID } from './Deck';
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
+export const MAX_READER_NAME_LENGTH = 60;
+
 export interface ShuffleSettings {
   passes: number;
   cut: boolean;

@@ -6,7 +6,7 @@ import { clearReadingEdits } from '@/state/readingEditStore';
 import { resetReadingFlow } from '@/state/readingFlowStore';
 
 export function useResetAllData() {
-  const { database, imageStorage } = useServices();
+  const { database, exportFiles, imageStorage } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn() {
@@ -15,6 +15,7 @@ export function useResetAllData() {
       clearReadingEdits();
       resetReadingFlow();
       await imageStorage.deleteAll();
+      await exportFiles.deleteAll();
     },
     onSettled: () => reloadAllQueries(queryClient),
   });

@@ -8,6 +8,7 @@ import { ThemeScope } from '@/theme/ThemeScope';
 
 import { AppStack } from '../components/AppStack';
 import { useAppearance } from '../hooks/useAppearance';
+import { useExportCleanup } from '../hooks/useExportCleanup';
 import { useStartup } from '../hooks/useStartup';
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 
@@ -16,6 +17,7 @@ void preventAutoHideAsync();
 export function RootLayout() {
   const { isLoading, databaseError, appearance, retry } = useStartup();
   const scheme = useAppearance(appearance);
+  useExportCleanup();
 
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
