@@ -36,5 +36,17 @@ export function createFakeReadingRepository(tables: Tables): ReadingRepository {
         await save({ ...reading, deckId: targetDeckId, updatedAt });
       }
     },
+    countAll: async () => tables.readings.size,
+    listAfterId: async (afterId, limit) =>
+      listMatching({})
+        .filter(({ id }) => id > afterId)
+        .sort((left, right) => (left.id < right.id ? -1 : 1))
+        .slice(0, limit),
+    getUpdateTimes: async (ids) =>
+      new Map(
+        listMatching({})
+          .filter(({ id }) => ids.includes(id))
+          .map(({ id, updatedAt }) => [id, updatedAt]),
+      ),
   };
 }

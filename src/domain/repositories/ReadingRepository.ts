@@ -15,4 +15,10 @@ export interface ReadingRepository {
   countDependents(dependency: ReadingDependency): Promise<number>;
   deleteDependents(dependency: ReadingDependency): Promise<void>;
   moveToDeck(sourceDeckId: string, targetDeckId: string, updatedAt: number): Promise<void>;
+  /** Counts saved readings and drafts. */
+  countAll(): Promise<number>;
+  /** Returns saved readings and drafts in id order. An empty `afterId` starts at the first. */
+  listAfterId(afterId: string, limit: number): Promise<Reading[]>;
+  /** Returns `updatedAt` by id. Ids that are not stored are absent. */
+  getUpdateTimes(ids: string[]): Promise<Map<string, number>>;
 }

@@ -49,6 +49,24 @@ export function createReadingRepository(connection: SqliteConnection): ReadingRe
         [targetDeckId, updatedAt, sourceDeckId],
       );
     },
+
+    countAll: () => selectNumber(connection, 'SELECT count(*) FROM readings'),
+
+    async listAfterId(afterId, limit) {
+      const rows = await connection.getAllAsync<ReadingRow>(
+        'SELECT * FROM readings WHERE id > ? ORDER BY id LIMIT ?',
+        [afterId, limit],
+      );
+      return rows.map(toReading);
+    },
+
+    async getUpdateTimes(ids) {
+      const rows = await connection.getAllAsync<Pick<ReadingRow, 'id' | 'updated_at'>>(
+        'SELECT id, updated_at FROM readings WHERE id IN (SELECT value FROM json_each(?))',
+        [JSON.stringify(ids)],
+      );
+      return new Map(rows.map((row) => [row.id, row.updated_at]));
+    },
   };
 }
 
