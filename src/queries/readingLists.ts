@@ -1,6 +1,17 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
+import {
+  READING_PAGE_SIZE,
+  type ReadingCursor,
+  type ReadingFilter,
+} from '@/domain/repositories/ReadingRepository';
 import { useServices } from '@/services/useServices';
 import { setReadingEdit } from '@/state/readingEditStore';
 
@@ -24,6 +35,31 @@ export function useSavedReadingCount() {
   return useQuery({
     queryKey: [...READING_LISTS_KEY, 'savedCount'],
     queryFn: () => database.runQuery(({ readings }) => readings.countSaved()),
+    subscribed: useIsFocused(),
+  });
+}
+
+/** Keeps the previous results while those of a new `filter` load. */
+export function useSavedReadings(filter: ReadingFilter) {
+  const { database } = useServices();
+  return useInfiniteQuery({
+    queryKey: [...READING_LISTS_KEY, 'summaries', filter],
+    queryFn: ({ pageParam: cursor }) =>
+      database.runQuery(({ readings }) =>
+        readings.listSummaries({ filter, cursor, limit: READING_PAGE_SIZE }),
+      ),
+    initialPageParam: null as ReadingCursor | null,
+    getNextPageParam: (lastPage) => lastPage[READING_PAGE_SIZE - 1],
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+  });
+}
+
+export function useClientNames() {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: [...READING_LISTS_KEY, 'clientNames'],
+    queryFn: () => database.runQuery(({ readings }) => readings.listClientNames()),
     subscribed: useIsFocused(),
   });
 }

@@ -1,7 +1,13 @@
+import { getCard } from '@/content/cards';
 import { BUILT_IN_DECKS } from '@/content/decks';
 import { BUILT_IN_SPREADS } from '@/content/spreads';
 import type { Reading } from '@/domain/entities/Reading';
-import type { ReadingRepository } from '@/domain/repositories/ReadingRepository';
+import { createSearchText, getClientKey, parseSearchTerms } from '@/domain/readings/readingSearch';
+import type {
+  ReadingCursor,
+  ReadingFilter,
+  ReadingRepository,
+} from '@/domain/repositories/ReadingRepository';
 
 import type { Tables } from './tables';
 
@@ -10,6 +16,8 @@ export function createFakeReadingRepository(tables: Tables): ReadingRepository {
     [...tables.readings.values()].filter((reading) =>
       Object.entries(fields).every(([field, value]) => reading[field] === value),
     );
+
+  const listSaved = () => listMatching({ status: 'saved' }).sort(compareNewestFirst);
 
   async function save(reading: Reading) {
     const decks = [...BUILT_IN_DECKS, ...tables.decks.values()];
@@ -26,6 +34,20 @@ export function createFakeReadingRepository(tables: Tables): ReadingRepository {
     listDrafts: async () =>
       listMatching({ status: 'draft' }).sort((left, right) => right.updatedAt - left.updatedAt),
     countSaved: async () => listMatching({ status: 'saved' }).length,
+    listSummaries: async ({ filter, cursor, limit }) =>
+      listSaved()
+        .filter((reading) => !cursor || compareNewestFirst(cursor, reading) < 0)
+        .filter((reading) => matchesFilter(reading, filter))
+        .slice(0, limit)
+        .map(toSummary),
+    async listClientNames() {
+      const namesByKey = new Map<string, string>();
+      for (const { clientName } of listSaved()) {
+        const clientKey = getClientKey(clientName);
+        if (clientKey && !namesByKey.has(clientKey)) namesByKey.set(clientKey, clientName.trim());
+      }
+      return [...namesByKey.values()];
+    },
     delete: async (id) => void tables.readings.delete(id),
     countDependents: async (dependency) => listMatching(dependency).length,
     async deleteDependents(dependency) {
@@ -49,4 +71,25 @@ export function createFakeReadingRepository(tables: Tables): ReadingRepository {
           .map(({ id, updatedAt }) => [id, updatedAt]),
       ),
   };
+}
+
+function compareNewestFirst(left: ReadingCursor, right: ReadingCursor) {
+  return (
+    right.createdAt - left.createdAt || Number(left.id < right.id) - Number(left.id > right.id)
+  );
+}
+
+function matchesFilter(reading: Reading, filter: ReadingFilter) {
+  const cardNames = reading.placements.map((cardNumber) => getCard(cardNumber).name);
+  const searchText = createSearchText(reading, cardNames);
+  return (
+    (!filter.spreadId || reading.spreadId === filter.spreadId) &&
+    (!filter.deckId || reading.deckId === filter.deckId) &&
+    (!filter.clientName || getClientKey(reading.clientName) === getClientKey(filter.clientName)) &&
+    parseSearchTerms(filter.searchText ?? '').every((term) => searchText.includes(term))
+  );
+}
+
+function toSummary({ id, deckId, spread, question, clientName, placements, createdAt }: Reading) {
+  return { id, deckId, spreadName: spread.name, question, clientName, placements, createdAt };
 }

@@ -8,8 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, type ScreenProps } from './Screen';
 
-/** Space between the keyboard and the caret: enough for a footer and a field's error message. */
-const KEYBOARD_CLEARANCE = 120;
+/** Space between the keyboard and the caret: enough for a footer and an error or suggestions. */
+const KEYBOARD_CLEARANCE = 152;
 
 interface ScrollScreenProps extends ScreenProps {
   /** The screen scrolls to its top whenever this changes. */

@@ -30,6 +30,14 @@ export interface Reading {
   updatedAt: number;
 }
 
+/** The fields of a reading that a list row shows. */
+export interface ReadingSummary extends Pick<
+  Reading,
+  'id' | 'deckId' | 'question' | 'clientName' | 'placements' | 'createdAt'
+> {
+  spreadName: string;
+}
+
 export function isReadingComplete(reading: Reading): boolean {
   return reading.placements.length === reading.spread.positions.length;
 }

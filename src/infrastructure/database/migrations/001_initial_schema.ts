@@ -59,14 +59,19 @@ CREATE TABLE readings (
   significator INTEGER,
   question TEXT NOT NULL,
   client_name TEXT NOT NULL,
+  -- Derived on every write. They precede the long columns, which lists and searches never read.
+  client_key TEXT NOT NULL,
+  spread_name TEXT NOT NULL,
+  search_text TEXT NOT NULL,
   notes TEXT NOT NULL,
   private_notes TEXT NOT NULL,
   spread_json TEXT NOT NULL
 ) STRICT;
 
 CREATE INDEX readings_by_status ON readings (status, created_at, id);
-CREATE INDEX readings_by_deck ON readings (deck_id);
-CREATE INDEX readings_by_spread ON readings (spread_id);
+CREATE INDEX readings_by_deck ON readings (deck_id, status, created_at, id);
+CREATE INDEX readings_by_spread ON readings (spread_id, status, created_at, id);
+CREATE INDEX readings_by_client ON readings (status, client_key, created_at, id, client_name);
 
 CREATE TABLE card_notes (
   card_number INTEGER PRIMARY KEY,

@@ -3,6 +3,7 @@ import type { ReadingDependency, ReadingRepository } from '@/domain/repositories
 import type { SqliteConnection } from '../SqliteConnection';
 import { selectNumber, upsertRow } from '../sqlStatements';
 import { toReading, toReadingRow, type ReadingRow } from './readingRow';
+import { selectReadingSummaries } from './selectReadingSummaries';
 
 export function createReadingRepository(connection: SqliteConnection): ReadingRepository {
   return {
@@ -24,6 +25,19 @@ export function createReadingRepository(connection: SqliteConnection): ReadingRe
 
     countSaved: () =>
       selectNumber(connection, `SELECT count(*) FROM readings WHERE status = 'saved'`),
+
+    listSummaries: (request) => selectReadingSummaries(connection, request),
+
+    async listClientNames() {
+      // With max(), SQLite takes client_name from the row that holds the maximum.
+      const rows = await connection.getAllAsync<Pick<ReadingRow, 'client_name'>>(
+        `SELECT client_name, max(created_at) AS latest_created_at FROM readings
+         WHERE status = 'saved' AND client_key > ''
+         GROUP BY client_key ORDER BY latest_created_at DESC`,
+        [],
+      );
+      return rows.map((row) => row.client_name.trim());
+    },
 
     save: (reading) => upsertRow(connection, 'readings', toReadingRow(reading)),
 

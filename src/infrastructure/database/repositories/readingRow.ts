@@ -1,4 +1,6 @@
+import { getCard } from '@/content/cards';
 import type { Reading } from '@/domain/entities/Reading';
+import { createSearchText, getClientKey } from '@/domain/readings/readingSearch';
 
 export interface ReadingRow {
   id: string;
@@ -13,12 +15,16 @@ export interface ReadingRow {
   significator: number | null;
   question: string;
   client_name: string;
+  client_key: string;
+  spread_name: string;
+  search_text: string;
   notes: string;
   private_notes: string;
   spread_json: string;
 }
 
 export function toReadingRow(reading: Reading): ReadingRow {
+  const cardNames = reading.placements.map((cardNumber) => getCard(cardNumber).name);
   return {
     id: reading.id,
     deck_id: reading.deckId,
@@ -32,6 +38,9 @@ export function toReadingRow(reading: Reading): ReadingRow {
     significator: reading.significator,
     question: reading.question,
     client_name: reading.clientName,
+    client_key: getClientKey(reading.clientName),
+    spread_name: reading.spread.name,
+    search_text: createSearchText(reading, cardNames),
     notes: reading.notes,
     private_notes: reading.privateNotes,
     spread_json: JSON.stringify(reading.spread),

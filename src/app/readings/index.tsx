@@ -1,0 +1,1 @@
+export { SavedReadingsScreen as default } from '@/features/saved-readings/screens/SavedReadingsScreen';

@@ -1,0 +1,91 @@
+import { useRouter } from 'expo-router';
+import { memo, useRef } from 'react';
+import { Pressable, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { CardFan } from '@/components/cards/CardFan';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { ROUTES } from '@/constants/routes';
+import type { ReadingSummary } from '@/domain/entities/Reading';
+import { useReadingDeck } from '@/queries/decks';
+import { commonStrings } from '@/strings/common';
+import { COMPACT_FONT_SCALE, GUTTER } from '@/theme/metrics';
+
+import { getSummaryDetails, getSummaryTitle } from '../services/describeSummary';
+
+const FAN_CARD_COUNT = 3;
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: commonStrings.delete }];
+
+interface ReadingRowProps {
+  summary: ReadingSummary;
+  /** Called on a left swipe, a long press or the screen reader's Delete action. */
+  onDelete: (summary: ReadingSummary) => void;
+}
+
+export const ReadingRow = memo(function ReadingRow({ summary, onDelete }: ReadingRowProps) {
+  const router = useRouter();
+  const deck = useReadingDeck(summary.deckId);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
+  const requestDeletion = () => onDelete(summary);
+
+  function openReading() {
+    if (!isSwipingRef.current) router.navigate(ROUTES.board(summary.id));
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      renderRightActions={renderDeleteIndicator}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
+      onSwipeableWillOpen={requestDeletion}
+      // A row never stays open, because the list recycles it for other readings.
+      onSwipeableOpen={() => swipeableRef.current?.close()}
+      containerStyle={{ marginBottom: 12 }}
+      childrenContainerStyle={{ paddingHorizontal: GUTTER }}
+    >
+      <Pressable
+        role="button"
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={requestDeletion}
+        onPress={openReading}
+        onLongPress={requestDeletion}
+        className="flex-row items-center gap-2.5 rounded-2xl border border-border bg-surface py-2.5 pl-2 pr-3 active:bg-selected"
+      >
+        <View className="w-[94px]">
+          <CardFan
+            deck={deck}
+            slots={summary.placements.slice(0, FAN_CARD_COUNT)}
+            cardWidth={42}
+            overlap={0.52}
+            angle={6}
+          />
+        </View>
+        <View className="flex-1 gap-0.5">
+          <AppText variant="heading" numberOfLines={2}>
+            {getSummaryTitle(summary)}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {getSummaryDetails(summary)}
+          </AppText>
+        </View>
+      </Pressable>
+    </Swipeable>
+  );
+});
+
+function renderDeleteIndicator() {
+  return (
+    <View aria-hidden className="pr-4">
+      <View className="w-24 grow items-center justify-center gap-1 rounded-2xl bg-danger">
+        <Icon name="delete" tone="on-primary" />
+        <AppText variant="labelStrong" tone="on-primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {commonStrings.delete}
+        </AppText>
+      </View>
+    </View>
+  );
+}
