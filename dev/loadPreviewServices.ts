@@ -1,5 +1,6 @@
 import type { AppServices } from '@/services/AppServices';
 
+import { browserDocumentPicker } from './stand-ins/browserDocumentPicker';
 import { browserExportFiles } from './stand-ins/browserExportFiles';
 import { browserRandomSource } from './stand-ins/browserRandomSource';
 import { browserSharing } from './stand-ins/browserSharing';
@@ -11,6 +12,7 @@ export async function loadPreviewServices(): Promise<AppServices> {
   const imageStorage = await loadImageStorage();
   return {
     database: createPreviewDatabase(),
+    documentPicker: browserDocumentPicker,
     clock: simulatedClock,
     random: browserRandomSource,
     exportFiles: browserExportFiles,

@@ -2,6 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { AppServices } from '@/services/AppServices';
 
+import { deviceDocumentPicker } from './backup/deviceDocumentPicker';
 import { createSqliteDatabase } from './database/createSqliteDatabase';
 import { deviceHaptics } from './device/deviceHaptics';
 import { deviceRandomSource } from './device/deviceRandomSource';
@@ -12,6 +13,7 @@ import { deviceSharing } from './sharing/deviceSharing';
 export function createDeviceServices(): AppServices {
   return {
     database: createSqliteDatabase(() => openDatabaseAsync('clover-and-key.db')),
+    documentPicker: deviceDocumentPicker,
     clock: { getNow: () => new Date() },
     random: deviceRandomSource,
     exportFiles: createExportFiles(deviceRandomSource.createId),

@@ -1,5 +1,6 @@
 import type { Database } from '@/domain/repositories/Database';
 import type { Clock } from '@/domain/services/Clock';
+import type { DocumentPicker } from '@/domain/services/DocumentPicker';
 import type { ExportFiles } from '@/domain/services/ExportFiles';
 import type { Haptics } from '@/domain/services/Haptics';
 import type { ImageStorage } from '@/domain/services/ImageStorage';
@@ -9,6 +10,7 @@ import type { Sharing } from '@/domain/services/Sharing';
 /** Everything that the app needs from the device. Each entry point supplies its own. */
 export interface AppServices {
   database: Database;
+  documentPicker: DocumentPicker;
   clock: Clock;
   random: RandomSource;
   exportFiles: ExportFiles;

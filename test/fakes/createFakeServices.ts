@@ -2,6 +2,7 @@ import type { AppServices } from '@/services/AppServices';
 
 import { createFakeClock } from './createFakeClock';
 import { createFakeDatabase } from './createFakeDatabase';
+import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeExportFiles } from './createFakeExportFiles';
 import { createFakeImageStorage } from './createFakeImageStorage';
 import { createFakeRandomSource } from './createFakeRandomSource';
@@ -12,6 +13,7 @@ export function createFakeServices() {
   const imageStorage = createFakeImageStorage();
   return {
     database: createFakeDatabase(),
+    documentPicker: createFakeDocumentPicker(),
     clock: createFakeClock(),
     random: createFakeRandomSource(),
     exportFiles,

@@ -137,6 +137,17 @@ export class File extends Entry {
     return fileSystem.files.get(this.path).slice();
   }
 
+  open() {
+    const bytes = this.bytesSync();
+    return {
+      offset: 0,
+      readBytes(length: number) {
+        return bytes.slice(this.offset, this.offset + length);
+      },
+      close: () => undefined,
+    };
+  }
+
   textSync() {
     return Buffer.from(this.bytesSync()).toString();
   }
@@ -174,6 +185,8 @@ export class File extends Entry {
     return destination instanceof Directory ? new File(destination, this.name) : destination;
   }
 }
+
+export const FileMode = { ReadOnly: 'r' };
 
 export const Paths = {
   appleSharedContainers: {} as Record<string, Directory>,
