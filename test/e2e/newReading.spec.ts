@@ -62,3 +62,37 @@ test('acceptance check 3: Manual Pick ignores a card that is already placed', as
   await expect(page.getByText('Position 5 of 9')).toBeVisible();
   await app.inspectScreen('pick');
 });
+
+test('an unfinished tableau can be kept for later and survives a restart', async ({
+  app,
+  page,
+}) => {
+  await app.open('/new-reading');
+  await app.pressButton('See all');
+  await app.inspectScreen('new-reading-spreads');
+  await chooseOption(page, 'Grand Tableau 8×4+4');
+  await chooseOption(page, 'Manual');
+  await app.pressButton('Continue');
+  for (const name of ['Rider', 'Birds', 'Ship']) await app.pressButton(name);
+  await app.pressButton('Position 2, Birds');
+  await app.inspectScreen('pick-replace');
+  await app.pressButton('Back');
+  await app.inspectScreen('pick-leave');
+
+  await app.pressButton('Keep for later');
+  await expect(app.getButton(/3 of 36 placed/)).toBeVisible();
+  await page.reload();
+
+  await expect(app.getButton(/3 of 36 placed/)).toBeVisible();
+});
+
+test('a guided tableau skips to its last card', async ({ app }) => {
+  await app.open('/new-reading?spreadId=grand-tableau-9x4&mode=guided');
+  await app.pressButton('Continue');
+  await app.pressButton('Deal');
+  await app.inspectScreen('guided-tableau');
+
+  await app.pressButton('Skip to end');
+
+  await expect(app.getButton('Save')).toBeVisible();
+});
