@@ -26,8 +26,8 @@ const WEBP_OPTIONS = { smartSubsample: true, effort: 6 };
 const BACK = 'back';
 
 const DECKS: Deck[] = [
-  { id: 'heirloom', quality: 80, renderCard: renderHeirloomCard, renderBack: renderHeirloomBack },
-  { id: 'nocturne', quality: 80, renderCard: renderNocturneCard, renderBack: renderNocturneBack },
+  { id: 'heirloom', quality: 79, renderCard: renderHeirloomCard, renderBack: renderHeirloomBack },
+  { id: 'nocturne', quality: 78, renderCard: renderNocturneCard, renderBack: renderNocturneBack },
   { id: 'carnival', quality: 78, renderCard: renderCarnivalCard, renderBack: renderCarnivalBack },
 ];
 

@@ -36,15 +36,16 @@ const GROUNDS = {
     inFront: drawCornerPlants(ink, seed),
   }),
   table: (ink: InkName, accentInk: InkName): Ground => ({
-    behind: [
-      createFlat('M0 770H750V1050H0Z', ink),
+    behind: [createFlat('M0 770H750V1050H0Z', ink)],
+    inFront: [
+      createFlat('M0 836H750V1050H0Z', ink),
+      createLine('M0 837H750', accentInk, 4),
       createPatch(
         repeat(18, (index) => `M${index * 39 + 24} 846h39a19.5 19.5 0 0 1-39 0Z`),
         accentInk,
       ),
-      createLine('M0 839H750', accentInk, 3),
+      ...addMirrorImage([createPatch(traceSparkle([82, 942], 22), accentInk)]),
     ],
-    inFront: addMirrorImage([createPatch(traceSparkle([82, 942], 22), accentInk)]),
   }),
   waves: (ink: InkName, accentInk: InkName): Ground => ({
     behind: [createFlat(traceBand(736, 100, 0, 75), accentInk, 0.1)],

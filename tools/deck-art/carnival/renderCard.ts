@@ -1,6 +1,6 @@
 import { type Card, getCardEntry } from '../cards';
 import type { Shape } from '../drawing/shape';
-import { loadSubject, placeSubject } from '../drawing/subject';
+import { extendGround, loadSubject, placeSubject } from '../drawing/subject';
 import { CENTER_X } from '../raster/canvas';
 import { drawBackdrop } from './backdrops';
 import { type Adjustment, ADJUSTMENTS, SETTINGS } from './compositions';
@@ -12,7 +12,7 @@ function drawSubject(cardNumber: number): Shape[] {
   const { shapes, isVariant } = loadSubject('carnival', cardNumber);
   const adjustment: Adjustment = isVariant ? {} : (ADJUSTMENTS[cardNumber] ?? {});
   const { scale = 1.12, baseline = 816, inks } = adjustment;
-  const inked = shapes.map((shape) => ({
+  const inked = extendGround(shapes).map((shape) => ({
     ...shape,
     carnivalInk: shape.carnivalInk ?? inks?.[shape.color],
   }));

@@ -3,7 +3,7 @@ import svgpath from 'svgpath';
 import type { Point } from '../geometry/math';
 import { CARD_HEIGHT, CARD_WIDTH } from '../raster/canvas';
 
-export interface ShapeStyle {
+interface ShapeStyle {
   /** Makes the shape a stroked line instead of a fill. */
   strokeWidth?: number;
   clipPaths?: string[];

@@ -72,7 +72,18 @@ export function loadSubject(deckId: string, cardNumber: number) {
 }
 
 /** Moves the midpoint of the subject's baseline to `position`. */
-export function placeSubject(shapes: Shape[], position: Point, scale: number): Shape[] {
+export function placeSubject(
+  shapes: Shape[],
+  position: Point,
+  scale: number,
+  rotation = 0,
+): Shape[] {
   const centered = transformShapes(shapes, `translate(${-SUBJECT_CENTER_X} ${-SUBJECT_BASELINE})`);
-  return placeShapes(centered, position, scale);
+  return placeShapes(centered, position, scale, rotation);
+}
+
+/** Stretches terrain sideways and downwards, past the edges of the subject box. */
+export function extendGround(shapes: Shape[]): Shape[] {
+  const stretch = 'translate(300 305) scale(1.5 1.6) translate(-300 -305)';
+  return shapes.flatMap((shape) => (shape.ground ? transformShapes([shape], stretch) : shape));
 }

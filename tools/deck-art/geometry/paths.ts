@@ -8,7 +8,7 @@ export function formatPoint([x, y]: Point): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
 
-export function tracePolyline(points: Point[]): string {
+function tracePolyline(points: Point[]): string {
   return `M${points.map(formatPoint).join('L')}`;
 }
 

@@ -50,10 +50,13 @@ function computeTone(shape: Shape, surface: Surface, pixel: number, y: number): 
 function computeHatching(
   shape: Shape,
   { cosine, sine }: HatchDirection,
-  [x, y, height, baseTone]: [x: number, y: number, height: number, tone: number],
+  x: number,
+  y: number,
+  hatchOffset: number,
+  baseTone: number,
 ): number {
   const along = x * cosine + y * sine;
-  let across = y * cosine - x * sine + 0.38 * height;
+  let across = y * cosine - x * sine + hatchOffset;
   let tone = baseTone * (1 + 0.22 * sampleNoise(along / 14, across / 4));
   if (shape.texture === 'fur') {
     across += 1.7 * sampleNoise(along / 15, across / 7);
@@ -94,8 +97,8 @@ export function renderEngraving(shapes: Shape[], overlayMarkup = ''): Uint8Clamp
     let density = 1 + 0.1 * sampleNoise(x / 46, y / 40) + 0.06 * sampleNoise(x / 11 + 90, y / 9);
     if (shape && direction) {
       const tone = computeTone(shape, surface, pixel, y);
-      const height = surface.heightMap[pixel] ?? 0;
-      const hatching = computeHatching(shape, direction, [x, y, height, tone]);
+      const hatchOffset = surface.hatchOffsets[pixel] ?? 0;
+      const hatching = computeHatching(shape, direction, x, y, hatchOffset, tone);
       ink = Math.max(ink, 0.88 * hatching * getInkOpacity(shape) * readChannel(inkMask, pixel, 1));
       density +=
         (shape.color === 'skin' ? 0.5 : 0.72) * ((surface.shade[pixel] ?? 0) - LEVEL_SHADE);

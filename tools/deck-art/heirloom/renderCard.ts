@@ -16,8 +16,15 @@ import { COUNTRY_SCENES } from './scenes/countryScenes';
 import { GARDEN_SCENES } from './scenes/gardenScenes';
 import { INTERIOR_SCENES } from './scenes/interiorScenes';
 import { SKY_AND_WATER_SCENES } from './scenes/skyAndWaterScenes';
+import { WILDERNESS_SCENES } from './scenes/wildernessScenes';
 
-const SCENES = { ...COUNTRY_SCENES, ...GARDEN_SCENES, ...INTERIOR_SCENES, ...SKY_AND_WATER_SCENES };
+const SCENES = {
+  ...COUNTRY_SCENES,
+  ...GARDEN_SCENES,
+  ...INTERIOR_SCENES,
+  ...SKY_AND_WATER_SCENES,
+  ...WILDERNESS_SCENES,
+};
 
 /** Projects the silhouette of `subject` onto the ground, away from the light, and hatches it. */
 function drawCastShadow(subject: Shape[], baseline: number): Shape[] {
@@ -33,12 +40,14 @@ function drawCastShadow(subject: Shape[], baseline: number): Shape[] {
 
 export function renderHeirloomCard(card: Card): Uint8ClampedArray {
   const scene = getCardEntry(SCENES, card)();
-  const { behind, inFront = [], castsShadow = true, baseline = 878, scale = 1.03 } = scene;
+  const { behind, inFront = [], castsShadow = true } = scene;
+  const { offsetX = 0, baseline = 878, scale = 1.03, rotation } = scene;
   const { shapes } = loadSubject('heirloom', card.number);
   const subject = placeSubject(
     shapes.filter(({ ground }) => !ground),
-    [CENTER_X, baseline],
+    [CENTER_X + offsetX, baseline],
     scale,
+    rotation,
   );
   return renderEngraving(
     [

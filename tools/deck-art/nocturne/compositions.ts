@@ -4,42 +4,40 @@ import type { Tone } from './tones';
 export interface Composition {
   scale?: number;
   offsetY?: number;
+  /** Crops the drawing to the halo. */
+  isCropped?: boolean;
   /** Tone by colour token. */
   tones?: Record<string, Tone>;
 }
 
 /** Adjustments of the base drawings. They do not apply to a variant in `subjects/nocturne/`. */
 export const COMPOSITIONS: Record<number, Composition> = {
-  1: { tones: { red: 'mid' } },
-  2: { tones: { green: 'mid', darkGreen: 'mid', lightGreen: 'bright' } },
   3: { scale: 0.98, offsetY: -8 },
-  5: { tones: { green: 'mid', lightGreen: 'bright', darkBrown: 'mid' } },
-  7: { tones: { green: 'mid' } },
-  9: { tones: { red: 'mid', green: 'mid', blue: 'mid' } },
-  11: { tones: { darkBrown: 'mid' } },
-  12: { tones: { blue: 'mid' } },
-  13: { tones: { blue: 'mid' } },
-  17: { tones: { red: 'mid' } },
-  19: { tones: { red: 'mid' } },
-  20: { tones: { green: 'mid' } },
-
-  22: { tones: { lightGreen: 'dark', red: 'mid' } },
-  24: { tones: { red: 'mid' } },
-  26: { tones: { red: 'mid' } },
-  28: { tones: { blue: 'mid' } },
+  4: { scale: 0.88, offsetY: -42, tones: { green: 'mid' } },
+  8: { scale: 0.94, offsetY: -8, tones: { brown: 'dark', darkBrown: 'mid' } },
+  10: { scale: 0.88, offsetY: -6 },
+  13: { scale: 0.9, offsetY: -26, tones: { blue: 'mid' } },
+  17: { scale: 0.94, offsetY: 6, tones: { red: 'mid', green: 'mid' } },
+  19: { scale: 0.92, offsetY: -12, tones: { red: 'mid' } },
+  20: { scale: 0.9, offsetY: -34, tones: { green: 'mid' } },
+  22: { offsetY: 4, isCropped: true, tones: { lightGreen: 'dark', green: 'mid', red: 'mid' } },
+  23: { scale: 0.86, offsetY: -30, tones: { orange: 'dark' } },
+  27: { scale: 0.8, offsetY: -30, tones: { cream: 'mid', blue: 'mid' } },
   30: { tones: { green: 'mid' } },
-  35: { tones: { slate: 'mid' } },
+  32: { scale: 0.92 },
+  35: { scale: 0.9, offsetY: -22, tones: { slate: 'bright', tan: 'mid' } },
+  36: { scale: 0.96 },
 };
 
 export const MOTIFS: Record<number, Motif> = {
   1: 'laurel',
-  2: 'laurel',
   3: 'waves',
-  11: 'clouds',
-  13: 'clouds',
+  4: 'laurel',
+  13: 'laurel',
   17: 'waves',
   18: 'laurel',
-
+  20: 'laurel',
+  23: 'laurel',
   24: 'laurel',
   26: 'laurel',
   27: 'laurel',
@@ -47,6 +45,6 @@ export const MOTIFS: Record<number, Motif> = {
   29: 'laurel',
   31: 'clouds',
   32: 'clouds',
-  33: 'clouds',
+  33: 'laurel',
   35: 'waves',
 };

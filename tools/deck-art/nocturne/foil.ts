@@ -104,7 +104,7 @@ export function renderFoil(artwork: FoilArtwork): Uint8ClampedArray {
     if (shape && direction) {
       const shade = surface.shade[pixel] ?? 0;
       // Dark shapes are hatched on their lit side, so their lines bend the other way.
-      const bend = (isDark[shapeIndex] ? -0.4 : 0.4) * (surface.heightMap[pixel] ?? 0);
+      const bend = (isDark[shapeIndex] ? -1 : 1) * (surface.hatchOffsets[pixel] ?? 0);
       const across = y * direction.cosine - x * direction.sine + bend;
       const formTone = (shape.flatTone ?? shade - LEVEL_SHADE) * (shape.halfShading ? 0.55 : 1);
       const tone = formTone + 0.34 * (surface.shadow[pixel] ?? 0);

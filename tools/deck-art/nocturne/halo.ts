@@ -15,6 +15,15 @@ const FIGURES: ((center: Point) => string[])[] = [
   (center) => repeat(5, (index) => traceEllipse(center, 250 - index * 38)),
 ];
 
+/** Clips `shapes` to the halo, and redraws its ring over them. */
+export function cropToHalo(shapes: Shape[]): Shape[] {
+  const ring = traceEllipse(HALO_CENTER, HALO_RADIUS);
+  return [
+    ...shapes.map((shape) => ({ ...shape, clipPaths: shape.clipPaths ?? [ring] })),
+    createLine(ring, 'orange', 3),
+  ];
+}
+
 export function drawFigure(center: Point, figureIndex: number): Shape {
   return createLine(getCyclicItem(FIGURES, figureIndex)(center), 'foil', 1, { opacity: 0.26 });
 }

@@ -1,34 +1,36 @@
 import { drawSprig } from '../drawing/botanicals';
-import { addMirrorImage, createFlat, createLine, placeShapes, type Shape } from '../drawing/shape';
-import { getPolarPoint, repeat } from '../geometry/math';
+import {
+  addMirrorImage,
+  applyStyle,
+  createFlat,
+  createLine,
+  placeShapes,
+  type Shape,
+} from '../drawing/shape';
+import { getPolarPoint, type Point, repeat } from '../geometry/math';
 import { formatPoint, traceEllipse } from '../geometry/paths';
 import { HALO_CENTER, HALO_RADIUS } from './halo';
 
+export type Motif = 'waves' | 'clouds' | 'laurel';
+
+function traceArc(radius: number, startAngle: number, endAngle: number): string {
+  const start = formatPoint(getPolarPoint(HALO_CENTER, radius, startAngle));
+  const end = formatPoint(getPolarPoint(HALO_CENTER, radius, endAngle));
+  return `M${start}A${radius} ${radius} 0 0 1 ${end}`;
+}
+
 /** Rows of concentric arcs that fill the bottom of the halo. */
 function drawWaves(): Shape[] {
-  const clipPaths = [traceEllipse(HALO_CENTER, HALO_RADIUS)];
   const scales = repeat(4 * 9, (index) => {
     const row = Math.floor(index / 9);
-    const center = [
-      HALO_CENTER[0] + ((index % 9) - 4 + (row % 2) / 2) * 72,
-      762 + row * 22,
-    ] as const;
-    return [
-      createFlat(traceEllipse(center, 41), 'navy', 0, { clipPaths }),
-      createLine(
-        [31, 21, 11].map((radius) => traceEllipse(center, radius)),
-        'gold',
-        1.2,
-        { clipPaths },
-      ),
-    ];
+    const center: Point = [HALO_CENTER[0] + ((index % 9) - 4 + (row % 2) / 2) * 72, 762 + row * 22];
+    const arcs = [31, 21, 11].map((radius) => traceEllipse(center, radius));
+    return [createFlat(traceEllipse(center, 41), 'navy'), createLine(arcs, 'gold', 1.2)];
   });
-  const [start, end] = [48, 132].map((angle) =>
-    formatPoint(getPolarPoint(HALO_CENTER, HALO_RADIUS, angle)),
-  );
+  const clipPaths = [traceEllipse(HALO_CENTER, HALO_RADIUS)];
   return [
-    ...scales,
-    createLine(`M${start}A${HALO_RADIUS} ${HALO_RADIUS} 0 0 1 ${end}`, 'orange', 3),
+    ...applyStyle(scales, { clipPaths }),
+    createLine(traceArc(HALO_RADIUS, 48, 132), 'orange', 3),
   ];
 }
 
@@ -52,13 +54,7 @@ function drawClouds(): Shape[] {
 }
 
 function drawLaurel(): Shape[] {
-  const radius = HALO_RADIUS + 8;
-  const [start, end] = [93, 152].map((angle) =>
-    formatPoint(getPolarPoint(HALO_CENTER, radius, angle)),
-  );
-  return addMirrorImage(
-    drawSprig(`M${start}A${radius} ${radius} 0 0 1 ${end}`, 15, 42, ['orange', 'navy']),
-  );
+  return addMirrorImage(drawSprig(traceArc(HALO_RADIUS + 8, 93, 152), 13, 44, ['orange', 'gold']));
 }
 
 /** Ornaments on the halo. Waves cover the subject, and the others lie behind it. */
@@ -67,5 +63,3 @@ export function addMotif(subject: Shape[], motif?: Motif): Shape[] {
   if (motif === 'clouds') return [...drawClouds(), ...subject];
   return motif === 'laurel' ? [...drawLaurel(), ...subject] : subject;
 }
-
-export type Motif = 'waves' | 'clouds' | 'laurel';

@@ -1,13 +1,13 @@
 import type { Card } from '../cards';
 import type { Shape } from '../drawing/shape';
-import { loadSubject, placeSubject } from '../drawing/subject';
+import { extendGround, loadSubject, placeSubject } from '../drawing/subject';
 import { getCyclicItem } from '../geometry/math';
 import { createRandom } from '../geometry/random';
 import { CENTER_X } from '../raster/canvas';
 import { type Composition, COMPOSITIONS, MOTIFS } from './compositions';
 import { renderFoil } from './foil';
 import { drawBorder, drawLabels } from './frame';
-import { drawFigure, drawHalo, drawStarField, HALO_CENTER } from './halo';
+import { cropToHalo, drawFigure, drawHalo, drawStarField, HALO_CENTER } from './halo';
 import { addMotif } from './motifs';
 
 /** Distance from the centre of the 600-unit subject box to its baseline. */
@@ -17,12 +17,14 @@ const GLOW_COLORS = ['#2c2a68', '#18326e', '#42225c', '#12425c', '#1b2a5e'];
 function drawSubject(cardNumber: number): Shape[] {
   const { shapes, isVariant } = loadSubject('nocturne', cardNumber);
   const composition: Composition = isVariant ? {} : (COMPOSITIONS[cardNumber] ?? {});
-  const { scale = 1, offsetY = 0, tones } = composition;
-  const toned = shapes.map((shape) => ({
+  const { scale = 1, offsetY = 0, isCropped, tones } = composition;
+  const toned = extendGround(shapes).map((shape) => ({
     ...shape,
     nocturneTone: shape.nocturneTone ?? tones?.[shape.color],
   }));
-  return placeSubject(toned, [CENTER_X, HALO_CENTER[1] + BASELINE_OFFSET * scale + offsetY], scale);
+  const baseline = HALO_CENTER[1] + BASELINE_OFFSET * scale + offsetY;
+  const placed = placeSubject(toned, [CENTER_X, baseline], scale);
+  return isCropped ? cropToHalo(placed) : placed;
 }
 
 export function renderNocturneCard(card: Card): Uint8ClampedArray {

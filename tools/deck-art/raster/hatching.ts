@@ -10,7 +10,7 @@ export interface HatchDirection {
 
 /**
  * Orients the hatch angle so that the coordinate across the lines increases towards the light.
- * Adding height to that coordinate then crowds the lines in shadow, and cannot fold them there.
+ * Adding a hatch offset to that coordinate then crowds the lines on the shaded side.
  */
 export function getHatchDirection({ hatchAngle = DEFAULT_HATCH_ANGLE }: Shape): HatchDirection {
   const cosine = Math.cos(toRadians(hatchAngle));

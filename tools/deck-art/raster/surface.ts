@@ -13,7 +13,8 @@ export const LEVEL_SHADE = 1 - LIGHT.z;
 export interface Surface {
   /** Index of the topmost outlined fill, or -1. */
   shapeIndices: Int32Array;
-  heightMap: Float32Array;
+  /** Sideways displacement, in pixels, that bends hatching around a curved shape. */
+  hatchOffsets: Float32Array;
   /** 0 when facing the light, 1 when facing away from it. */
   shade: Float32Array;
   /** Fraction of the light that is blocked by shapes in front. */
@@ -46,6 +47,19 @@ function computeShade(shapeIndices: Int32Array, heightMap: Float32Array): Float3
   });
 }
 
+/** Follows the height, with its slope kept below 1 at the edges so that lines never fold. */
+function computeHatchOffsets(shapeIndices: Int32Array, heightMap: Float32Array): Float32Array {
+  const peakHeights: number[] = [];
+  heightMap.forEach((height, pixel) => {
+    const shapeIndex = shapeIndices[pixel] ?? -1;
+    if (height > (peakHeights[shapeIndex] ?? 0)) peakHeights[shapeIndex] = height;
+  });
+  return heightMap.map((height, pixel) => {
+    const peakHeight = peakHeights[shapeIndices[pixel] ?? -1] ?? 0;
+    return 0.46 * Math.sqrt(height ** 2 + (0.5 * peakHeight) ** 2);
+  });
+}
+
 function computeShadow(shapeIndices: Int32Array, shapes: Shape[]): Float32Array {
   const depths = shapes.map(({ depth = 0 }) => depth);
   return new Float32Array(PIXEL_COUNT).map((_, pixel) => {
@@ -69,7 +83,7 @@ export function computeSurface(shapes: Shape[], maxHeight: number): Surface {
   );
   return {
     shapeIndices,
-    heightMap,
+    hatchOffsets: computeHatchOffsets(shapeIndices, heightMap),
     shade: computeShade(shapeIndices, heightMap),
     shadow: computeShadow(shapeIndices, shapes),
   };

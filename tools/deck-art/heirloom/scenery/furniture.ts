@@ -157,8 +157,8 @@ export function drawCobweb(): Shape {
   );
   return createLine(
     [...spokes.map((angle) => `M710 40L${getPosition(186, angle)}`), ...threads],
-    'ink',
+    'white',
     1.1,
-    { depth: 0.35 },
+    { opacity: 0.7 },
   );
 }

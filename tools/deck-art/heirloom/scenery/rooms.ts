@@ -51,7 +51,7 @@ export function drawStoneWall(color: string): Shape[] {
   const blocks = repeat(18 * 8, (index) => {
     const row = Math.floor(index / 8);
     const corner: Point = [(index % 8) * 104 - (row % 2) * 52, row * 52 + 8];
-    const tint = mixColors(color, '#fffdf4', random(0, 0.35));
+    const tint = mixColors(color, '#fffdf4', random(0, 0.26));
     return createFlat(traceRectangle(corner, 100, 48, 6), tint, random(0.02, 0.14), {
       hatchAngle: random(-60, -30),
     });

@@ -1,14 +1,59 @@
-import { drawBalustrade, drawBridge, drawCastle, drawRotunda, drawUrn } from '../scenery/buildings';
+import {
+  drawBalustrade,
+  drawBridge,
+  drawCastle,
+  drawPicketFence,
+  drawRotunda,
+  drawUrn,
+} from '../scenery/buildings';
 import { placeProp } from '../scenery/depth';
 import { drawTiledFloor } from '../scenery/furniture';
-import { drawFern, drawWildflowers } from '../scenery/plants';
-import { drawCloud, drawFlock, drawSky } from '../scenery/sky';
+import { drawFern, drawFlowerScatter, drawRoseBush, drawWildflowers } from '../scenery/plants';
+import { drawCloud, drawFlock, drawRainbow, drawSky } from '../scenery/sky';
 import { drawFields, drawGround, drawHills, drawTrack } from '../scenery/terrain';
-import { drawBough, drawPoplar, drawTree } from '../scenery/trees';
+import { drawBough, drawBush, drawPoplar, drawTree } from '../scenery/trees';
 import { drawLake, drawLilyPads } from '../scenery/water';
 import type { SceneTable } from './scene';
 
 export const GARDEN_SCENES: SceneTable = {
+  // House
+  4: () => ({
+    behind: [
+      drawSky('day'),
+      drawCloud([150, 330], 280),
+      drawCloud([620, 260], 260),
+      drawFlock([540, 130], 3),
+      drawHills(670, 60),
+      placeProp(drawPoplar('summer'), [76, 770], 1.25, 0.65),
+      placeProp(drawTree(), [670, 770], 1.35, 0.65),
+      drawGround(780, 'lawn'),
+      drawPicketFence(812),
+      drawTrack('M375 780Q370 880 380 990', 220),
+    ],
+    inFront: [
+      placeProp(drawRoseBush('rose'), [70, 944], 0.9, 0.2),
+      placeProp(drawRoseBush('red'), [680, 944], -0.9, 0.2),
+    ],
+  }),
+  // Child
+  13: () => ({
+    behind: [
+      drawSky('day'),
+      drawRainbow([470, 720], 420),
+      drawCloud([120, 420], 240),
+      drawCloud([630, 230], 220),
+      drawHills(680, 50),
+      placeProp(drawTree('blossom'), [640, 760], 1, 0.66),
+      placeProp(drawBush(), [90, 764], 1, 0.66),
+      drawGround(770, 'lawn'),
+      drawPicketFence(776),
+      drawFlowerScatter(796, 'white', 'gold'),
+    ],
+    inFront: [
+      placeProp(drawWildflowers('white', 'rose'), [70, 944], 1.05, 0.2),
+      placeProp(drawWildflowers('gold', 'white'), [680, 944], -0.9, 0.2),
+    ],
+  }),
   // Garden
   20: () => ({
     behind: [

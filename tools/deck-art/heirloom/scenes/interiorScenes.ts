@@ -21,7 +21,7 @@ import {
   drawVelvet,
   drawWallpaper,
 } from '../scenery/rooms';
-import { drawGlow, drawNightStars, drawSky, drawSunbeams } from '../scenery/sky';
+import { drawCloud, drawFlock, drawGlow, drawSky, drawSunbeams } from '../scenery/sky';
 import { drawHills } from '../scenery/terrain';
 import { drawBough } from '../scenery/trees';
 import type { SceneTable } from './scene';
@@ -52,18 +52,20 @@ export const INTERIOR_SCENES: SceneTable = {
   // Whip
   11: () => ({
     behind: [
-      drawPlankWall('#ecd6ac'),
-      placeProp(drawLantern(), [110, 226], 1, 0.3),
+      drawPlankWall('#b4cfc4'),
+      placeProp(drawLantern(), [120, 226], 1.25, 0.3),
       placeProp(drawHorseshoe(), [600, 120], 1, 0.3),
+      drawGlow([375, 600], 360, '#fffbe6', 0.7),
       drawTable('#d9c6a4'),
+      placeProp(drawSack(), [96, 812], 0.9, 0.55),
       drawStraw(),
     ],
   }),
   // Mice
   23: () => ({
     behind: [
-      drawStoneWall('#d9cdb4'),
-      drawGlow([375, 560], 400, '#fffbe6', 0.85),
+      drawStoneWall('#4f6470'),
+      drawGlow([206, 140], 330, '#ffe9b0', 0.55),
       drawCobweb(),
       placeProp(drawLantern(), [206, 40], 1, 0.3),
       drawTable(),
@@ -93,17 +95,29 @@ export const INTERIOR_SCENES: SceneTable = {
       drawBookshelves(),
       drawGlow([375, 580], 420, '#fff6d8', 0.7),
       drawTable(),
-      placeProp(drawCandle(), [76, 830], 0.95, 0.25),
+      placeProp(drawCandle(), [86, 840], 1.1, 0.25),
     ],
+    offsetX: -20,
+    baseline: 876,
+    rotation: 7.5,
   }),
   // Letter
   27: () => ({
     behind: [
       drawWallpaper('#86b0ac'),
-      drawArchway([drawSky('night'), ...drawNightStars(27), ...drawHills(740, 60, '#3f5686')]),
+      drawArchway([
+        drawSky('dusk'),
+        ...drawCloud([250, 380], 240, '#fdeae0'),
+        drawFlock([470, 340], 3),
+        ...drawHills(600, 70, '#8f93c0'),
+      ]),
       drawTable('#c99462'),
-      placeProp(drawCandle(), [672, 812], 1.2, 0.25),
+      placeProp(drawCandle(), [664, 850], 1.45, 0.25),
     ],
+    offsetX: -34,
+    baseline: 896,
+    scale: 0.92,
+    rotation: 7,
   }),
   // Key
   33: () => ({

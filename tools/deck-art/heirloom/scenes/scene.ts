@@ -2,13 +2,16 @@ import type { Shape } from '../../drawing/shape';
 
 type Layers = (Shape | Shape[])[];
 
-export interface Scene {
+interface Scene {
   behind: Layers;
   inFront?: Layers;
   /** Defaults to true. Set it to false for a subject that does not stand on the ground. */
   castsShadow?: boolean;
+  offsetX?: number;
   baseline?: number;
   scale?: number;
+  /** In degrees, about the midpoint of the baseline. */
+  rotation?: number;
 }
 
 /** Scene factories by card number. */

@@ -57,7 +57,7 @@ export const SKY_AND_WATER_SCENES: SceneTable = {
   16: () => ({
     behind: [
       drawSky('night'),
-      drawGlow([375, 530], 360, '#a9bfe0', 0.6),
+      drawGlow([375, 530], 360, '#cfdcf0', 0.75),
       drawNightStars(16),
       drawHills(838, 50, '#3f5686'),
       drawLake(846, ['#7890b4', '#48679a', '#2f4a7c']),
@@ -65,8 +65,8 @@ export const SKY_AND_WATER_SCENES: SceneTable = {
       placeProp(drawSailboat(), [560, 900], 0.5, 0.3),
     ],
     castsShadow: false,
-    baseline: 836,
-    scale: 0.98,
+    baseline: 812,
+    scale: 0.96,
   }),
   // Stork
   17: () => ({
@@ -87,11 +87,12 @@ export const SKY_AND_WATER_SCENES: SceneTable = {
   // Sun
   31: () => ({
     behind: [
-      drawSky('gold'),
+      drawSky('deep'),
       drawSunbeams([375, 530]),
+      drawGlow([375, 550], 430, '#fff6d0'),
       drawCloud([90, 760], 300),
       drawCloud([660, 740], 280),
-      drawHills(838, 40, '#d3d6c2'),
+      drawHills(838, 40),
       drawFields(862),
       placeProp(drawVillage(), [590, 896], 0.48, 0.62),
       placeProp(drawHaystack(), [120, 926], 0.36, 0.5),
@@ -139,7 +140,7 @@ export const SKY_AND_WATER_SCENES: SceneTable = {
   // Anchor
   35: () => ({
     behind: [
-      drawSky('dawn'),
+      drawSky('day'),
       drawLowSun([230, 660]),
       drawCloud([130, 340], 250),
       drawCloud([620, 250], 240),
@@ -149,6 +150,7 @@ export const SKY_AND_WATER_SCENES: SceneTable = {
       drawGround(822, 'sand'),
     ],
     inFront: [
+      drawGround(884, 'sand'),
       placeProp(drawShell(), [110, 922], 0.9, 0.1),
       placeProp(drawRocks(), [650, 930], 0.7, 0.2),
     ],
