@@ -6,7 +6,7 @@ import { measureSupport, type SupportedLine } from './supportedLine';
 
 // These two limits bound the running time on cluttered backgrounds.
 const MAX_SEGMENT_COUNT = 160;
-const MAX_LINE_COUNT = 56;
+const MAX_LINE_COUNT = 64;
 
 const MAX_COLLINEAR_DISTANCE = 1.5;
 

@@ -8,7 +8,8 @@ import type { SupportedLine } from './supportedLine';
 const MAX_OPPOSITE_SINE = Math.sin((30 * Math.PI) / 180);
 const MIN_ADJACENT_SINE = Math.sin((50 * Math.PI) / 180);
 
-/** Bounds the running time on cards with several printed frames, whose sides combine freely. */
+// The sides of nested printed frames combine freely, so these two limits bound the running time.
+const MAX_CONNECTING_SIDE_COUNT = 10;
 const MAX_OUTLINE_COUNT = 250;
 
 export interface Outline {
@@ -52,7 +53,7 @@ function findIntersection(line: SupportedLine, crossingLine: SupportedLine): Int
   };
 }
 
-/** Returns the sides that join `top` to `bottom`, in order along `top`. */
+/** Returns the best sides that join `top` to `bottom`, in order along `top`. */
 function findConnectingSides(
   top: LineNode,
   bottom: LineNode,
@@ -70,7 +71,10 @@ function findConnectingSides(
     const length = Math.abs(end.crossingPosition - start.crossingPosition);
     sides.push({ line, score, length, topPosition: start.position, bottomPosition: end.position });
   }
-  return sides.sort((first, second) => first.topPosition - second.topPosition);
+  return sides
+    .sort((first, second) => second.score - first.score)
+    .slice(0, MAX_CONNECTING_SIDE_COUNT)
+    .sort((first, second) => first.topPosition - second.topPosition);
 }
 
 /** Returns the pairs of `sides` between which `top` and `bottom` are plausible sides too. */

@@ -6,7 +6,7 @@ const MIN_PIXEL_COUNT = 8;
 /** A connected run of edge pixels with a common gradient direction. */
 export interface Segment {
   indices: number[];
-  /** Length times the square root of contrast, so that a long faint edge outranks bold texture. */
+  /** The magnitude of the summed gradient: length times contrast. */
   weight: number;
 }
 
@@ -43,8 +43,7 @@ export function findSegments({ width, mask, gradients }: EdgeMap): Segment[] {
       }
     }
     if (indices.length >= MIN_PIXEL_COUNT) {
-      const contrast = Math.hypot(sumX, sumY) / indices.length;
-      segments.push({ indices, weight: indices.length * Math.sqrt(contrast) });
+      segments.push({ indices, weight: Math.hypot(sumX, sumY) });
     }
   }
   return segments;
