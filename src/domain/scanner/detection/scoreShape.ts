@@ -4,7 +4,7 @@ import type { Quadrilateral, Size } from '../types';
 
 /** Bridge-size cards (57 × 89 mm) are the narrowest common format. */
 const NARROW_ASPECT_RATIO = 57 / 89;
-const ASPECT_RATIO_TOLERANCE = 0.2;
+const ASPECT_RATIO_TOLERANCE = 0.18;
 const SKEW_TOLERANCE = 0.2;
 
 /**
