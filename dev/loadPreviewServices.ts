@@ -2,8 +2,11 @@ import type { AppServices } from '@/services/AppServices';
 
 import { browserDocumentPicker } from './stand-ins/browserDocumentPicker';
 import { browserExportFiles } from './stand-ins/browserExportFiles';
+import { browserPhotoSaver } from './stand-ins/browserPhotoSaver';
+import { browserPrinter } from './stand-ins/browserPrinter';
 import { browserRandomSource } from './stand-ins/browserRandomSource';
 import { browserSharing } from './stand-ins/browserSharing';
+import { captureBrowserView } from './stand-ins/captureBrowserView';
 import { createPreviewDatabase } from './stand-ins/createPreviewDatabase';
 import { loadImageStorage } from './stand-ins/loadImageStorage';
 import { simulatedClock } from './stand-ins/simulatedClock';
@@ -16,6 +19,9 @@ export async function loadPreviewServices(): Promise<AppServices> {
     clock: simulatedClock,
     random: browserRandomSource,
     exportFiles: browserExportFiles,
+    captureView: captureBrowserView,
+    printer: browserPrinter,
+    photoSaver: browserPhotoSaver,
     sharing: browserSharing,
     haptics: { play: () => undefined },
     imageStorage,

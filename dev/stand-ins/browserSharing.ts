@@ -1,6 +1,7 @@
 import type { Sharing } from '@/domain/services/Sharing';
 
 import { getExportFile } from './browserExportFiles';
+import { openPrintDialog } from './browserPrinter';
 
 export function downloadExportFile(uri: string): void {
   const link = document.createElement('a');
@@ -9,7 +10,10 @@ export function downloadExportFile(uri: string): void {
   link.click();
 }
 
-/** Downloads the file in place of opening a share sheet. */
+/** Prints a PDF and downloads any other file, in place of opening a share sheet. */
 export const browserSharing: Sharing = {
-  shareFile: async (uri) => downloadExportFile(uri),
+  async shareFile(uri, mimeType) {
+    if (mimeType === 'application/pdf') await openPrintDialog(getExportFile(uri));
+    else downloadExportFile(uri);
+  },
 };

@@ -19,6 +19,7 @@ export const ROUTES = {
   pick: (readingId: string) => `/readings/${readingId}/pick`,
   guided: (readingId: string) => `/readings/${readingId}/guided`,
   notes: (readingId: string) => `/readings/${readingId}/notes`,
+  exportImage: (readingId: string) => `/readings/${readingId}/image`,
 
   meanings: '/meanings',
   meaning: (cardNumber: number) => `/meanings/${cardNumber}`,

@@ -7,7 +7,10 @@ import { createSqliteDatabase } from './database/createSqliteDatabase';
 import { deviceHaptics } from './device/deviceHaptics';
 import { deviceRandomSource } from './device/deviceRandomSource';
 import { createImageStorage } from './filesystem/createImageStorage';
+import { captureView } from './sharing/captureView';
 import { createExportFiles } from './sharing/createExportFiles';
+import { devicePhotoSaver } from './sharing/devicePhotoSaver';
+import { devicePrinter } from './sharing/devicePrinter';
 import { deviceSharing } from './sharing/deviceSharing';
 
 export function createDeviceServices(): AppServices {
@@ -17,6 +20,9 @@ export function createDeviceServices(): AppServices {
     clock: { getNow: () => new Date() },
     random: deviceRandomSource,
     exportFiles: createExportFiles(deviceRandomSource.createId),
+    captureView,
+    printer: devicePrinter,
+    photoSaver: devicePhotoSaver,
     sharing: deviceSharing,
     haptics: deviceHaptics,
     imageStorage: createImageStorage(),

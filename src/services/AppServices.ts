@@ -4,8 +4,12 @@ import type { DocumentPicker } from '@/domain/services/DocumentPicker';
 import type { ExportFiles } from '@/domain/services/ExportFiles';
 import type { Haptics } from '@/domain/services/Haptics';
 import type { ImageStorage } from '@/domain/services/ImageStorage';
+import type { PhotoSaver } from '@/domain/services/PhotoSaver';
+import type { Printer } from '@/domain/services/Printer';
 import type { RandomSource } from '@/domain/services/RandomSource';
 import type { Sharing } from '@/domain/services/Sharing';
+
+import type { CaptureView } from './CaptureView';
 
 /** Everything that the app needs from the device. Each entry point supplies its own. */
 export interface AppServices {
@@ -14,6 +18,9 @@ export interface AppServices {
   clock: Clock;
   random: RandomSource;
   exportFiles: ExportFiles;
+  captureView: CaptureView;
+  printer: Printer;
+  photoSaver: PhotoSaver;
   sharing: Sharing;
   haptics: Haptics;
   imageStorage: ImageStorage;

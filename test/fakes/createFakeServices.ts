@@ -3,6 +3,11 @@ import type { AppServices } from '@/services/AppServices';
 import { createFakeClock } from './createFakeClock';
 import { createFakeDatabase } from './createFakeDatabase';
 import { createFakeDocumentPicker } from './createFakeDocumentPicker';
+import {
+  createFakeCaptureView,
+  createFakePhotoSaver,
+  createFakePrinter,
+} from './createFakeExportDevices';
 import { createFakeExportFiles } from './createFakeExportFiles';
 import { createFakeImageStorage } from './createFakeImageStorage';
 import { createFakeRandomSource } from './createFakeRandomSource';
@@ -17,6 +22,9 @@ export function createFakeServices() {
     clock: createFakeClock(),
     random: createFakeRandomSource(),
     exportFiles,
+    captureView: createFakeCaptureView(),
+    printer: createFakePrinter(),
+    photoSaver: createFakePhotoSaver(),
     sharing: createFakeSharing(exportFiles),
     haptics: { play: jest.fn() },
     imageStorage,

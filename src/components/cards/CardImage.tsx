@@ -59,7 +59,12 @@ export const CardImage = memo(function CardImage({ deck, slot, width, hasShadow 
   );
 });
 
-function getImageSource(deck: Deck, slot: number, isThumbnail: boolean, storage: ImageStorage) {
+export function getImageSource(
+  deck: Deck,
+  slot: number,
+  isThumbnail: boolean,
+  storage: ImageStorage,
+) {
   if (deck.builtIn) return getBundledImage(deck.id, slot)?.[isThumbnail ? 'thumbnail' : 'full'];
   const image = deck.imagesBySlot[slot];
   return image && storage.getUri(isThumbnail ? image.thumbnailFileName : image.fileName);

@@ -4,7 +4,7 @@ import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 
 import { AppText } from '../common/AppText';
 
-interface SegmentedControlProps<Value extends string> {
+export interface SegmentedControlProps<Value extends string> {
   label: string;
   /** Labels by value, in display order. */
   options: Record<Value, string>;

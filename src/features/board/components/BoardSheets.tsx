@@ -1,3 +1,4 @@
+import { ExportSheet } from '@/features/export/components/ExportSheet';
 import { DeleteReadingSheet } from '@/features/readings/components/DeleteReadingSheet';
 import type { ReadingEditor } from '@/features/readings/components/ReadingLoader';
 import { SignificatorSheet } from '@/features/readings/components/SignificatorSheet';
@@ -43,6 +44,8 @@ export function BoardSheets({ editor, sheet, onChangeSheet, onDeleted }: BoardSh
           onClose={onClose}
         />
       );
+    case 'export':
+      return <ExportSheet reading={reading} deck={deck} onClose={onClose} />;
     case 'delete':
       return (
         <DeleteReadingSheet

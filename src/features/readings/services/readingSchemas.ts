@@ -7,7 +7,7 @@ import {
 } from '@/domain/entities/Reading';
 import { commonStrings } from '@/strings/common';
 
-function createTextSchema(maxLength: number) {
+export function createTextSchema(maxLength: number) {
   return z.string().trim().max(maxLength, commonStrings.tooLong(maxLength));
 }
 

@@ -1,0 +1,1 @@
+export { ExportImageScreen as default } from '@/features/export/screens/ExportImageScreen';

@@ -1,0 +1,1 @@
+export { ExportSettingsScreen as default } from '@/features/export/screens/ExportSettingsScreen';

@@ -1,0 +1,4 @@
+export interface PhotoSaver {
+  /** Adds an image file to the photo library, asking for permission where the system needs it. */
+  saveImage(uri: string): Promise<'saved' | 'denied'>;
+}
