@@ -57,8 +57,8 @@ export const backupStrings = {
   restoredMessage: 'Everything is back on your table.',
   unchangedTitle: 'Already up to date',
   unchangedMessage: 'This phone has everything in the backup, so nothing was changed.',
-  added: 'Added',
-  updated: 'Updated',
+  added: 'Items added',
+  updated: 'Items updated',
   kept: 'Already here',
 
   chooseAnotherFile: 'Choose another file',

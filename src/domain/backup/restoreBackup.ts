@@ -1,3 +1,4 @@
+import type { SavedPair } from '@/domain/entities/SavedPair';
 import type { Database, Repositories } from '@/domain/repositories/Database';
 import type { ImageStorage } from '@/domain/services/ImageStorage';
 import type { RandomSource } from '@/domain/services/RandomSource';
@@ -44,6 +45,7 @@ export async function restoreBackup(
     const replacedFileNames = await database.runInTransaction(async (repositories) => {
       const context = { archive, repositories, merger };
       const fileNames = await mergeDecks(context, images);
+      await mergeSavedPairs(context);
       await mergeOtherRecords(context);
       await mergeReadings(context, reportStep);
       return fileNames;
@@ -79,15 +81,23 @@ async function mergeDecks({ archive, repositories, merger }: MergeContext, image
   );
 }
 
+/** A pair that was saved on two devices has two ids, and must still be listed once. */
+async function mergeSavedPairs({ archive, repositories: { savedPairs }, merger }: MergeContext) {
+  const getCardsKey = (pair: SavedPair) => `${pair.subjectCardNumber}+${pair.modifierCardNumber}`;
+  const storedPairs = new Map((await savedPairs.list()).map((pair) => [getCardsKey(pair), pair]));
+  const pairs = archive.records.savedPairs.map(
+    (pair) => storedPairs.get(getCardsKey(pair)) ?? pair,
+  );
+  await merger.mergeIntoRepository(pairs, getId, savedPairs);
+}
+
 async function mergeOtherRecords({ archive: { records }, repositories, merger }: MergeContext) {
-  const { settings, spreads, savedPairs, cardNotes, lessonCompletions, practiceRecords } =
-    repositories;
+  const { settings, spreads, cardNotes, lessonCompletions, practiceRecords } = repositories;
   const { mergeIntoRepository, mergeRecords } = merger;
   const getCardNumber = (record: { cardNumber: number }) => record.cardNumber;
   const getLessonId = (record: { lessonId: string }) => record.lessonId;
 
   await mergeIntoRepository(records.spreads, getId, spreads);
-  await mergeIntoRepository(records.savedPairs, getId, savedPairs);
   await mergeIntoRepository(records.cardNotes, getCardNumber, cardNotes);
   await mergeIntoRepository(records.lessonCompletions, getLessonId, lessonCompletions);
   await mergeIntoRepository(records.practiceRecords, getCardNumber, practiceRecords);

@@ -52,6 +52,28 @@ describe('records', () => {
     expect(result).toMatchObject({ addedCount: 1, updatedCount: 1, keptCount: 1 });
   });
 
+  test('lists a pair once when two devices saved it under different ids', async () => {
+    const [pair] = buildLibrary().savedPairs;
+
+    const { savedPairs } = await restoreFixtures(
+      { savedPairs: [pair] },
+      { savedPairs: [{ ...pair, id: 'pair-2', updatedAt: 99 }] },
+    );
+
+    expect(savedPairs.map(({ id }) => id)).toEqual(['pair-1']);
+  });
+
+  test('finds a restored reading by search', async () => {
+    const device = await createDevice();
+
+    await restoreArchive(device, await createArchive(buildLibrary()));
+
+    const summaries = await device.database.runQuery(({ readings }) =>
+      readings.listSummaries({ filter: { searchText: 'LEASE' }, cursor: null, limit: 10 }),
+    );
+    expect(summaries.map(({ id }) => id)).toEqual(['reading-1']);
+  });
+
   test('merges settings key by key', async () => {
     const device = await createDevice();
     await device.database.runInTransaction(async ({ settings }) => {

@@ -34,6 +34,13 @@ export function BackupOverview(props: BackupOverviewProps) {
             disabled={isPickingFile}
             onPress={onBackUp}
           />
+          <Button
+            variant="secondary"
+            icon="download"
+            label={backupStrings.restoreFromBackup}
+            isBusy={isPickingFile}
+            onPress={onPickFile}
+          />
         </>
       }
     >
@@ -63,13 +70,6 @@ export function BackupOverview(props: BackupOverviewProps) {
           description={backupStrings.privacyDetail}
         />
       </RowGroup>
-      <Button
-        variant="secondary"
-        icon="download"
-        label={backupStrings.restoreFromBackup}
-        isBusy={isPickingFile}
-        onPress={onPickFile}
-      />
     </BackupFrame>
   );
 }

@@ -31,7 +31,9 @@ export function RestoreOutcome({ result }: { result: RestoreResult }) {
         message={hasChanges ? backupStrings.restoredMessage : backupStrings.unchangedMessage}
         illustration={<BackupIllustration cardWidth={72} />}
       >
-        {hasChanges && <CountList rows={rows} />}
+        {addedCount + updatedCount > 0 && (
+          <CountList rows={rows.filter(({ count }) => count > 0)} />
+        )}
         <Button label={commonStrings.done} onPress={() => router.dismissTo(ROUTES.home)} />
       </StateCard>
     </BackupFrame>
