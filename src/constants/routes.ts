@@ -23,8 +23,16 @@ export const ROUTES = {
 
   meanings: '/meanings',
   meaning: (cardNumber: number) => `/meanings/${cardNumber}`,
+  combinations: (cardNumber: number) => `/meanings/${cardNumber}/combinations`,
+  cardNotes: (cardNumber: number) => `/meanings/${cardNumber}/notes`,
   pairing: '/pairing',
+  pair: (subjectCardNumber: number, modifierCardNumber: number) =>
+    `/pairing?subject=${subjectCardNumber}&modifier=${modifierCardNumber}`,
+  savedPairs: '/pairing/saved',
   course: '/course',
+  lesson: (lessonId: string) => `/course/${lessonId}`,
+  practice: '/practice',
+  practiceRound: '/practice/round',
 
   spreads: '/spreads',
 

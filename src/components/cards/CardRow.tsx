@@ -6,7 +6,7 @@ import type { Deck } from '@/domain/entities/Deck';
 import { AppText } from '../common/AppText';
 import { CardImage } from './CardImage';
 
-const CARD_WIDTH = 38;
+const DEFAULT_CARD_WIDTH = 38;
 
 interface CardRowProps {
   deck: Deck;
@@ -15,11 +15,12 @@ interface CardRowProps {
   text: string;
   overline?: string;
   trailing?: ReactNode;
+  cardWidth?: number;
   onPress: () => void;
 }
 
 /** A card or a pair of cards beside its reading. */
-export function CardRow(props: CardRowProps) {
+export function CardRow({ cardWidth = DEFAULT_CARD_WIDTH, ...props }: CardRowProps) {
   const { deck, cardNumbers, title, text, overline, trailing, onPress } = props;
   return (
     <Pressable
@@ -29,7 +30,7 @@ export function CardRow(props: CardRowProps) {
     >
       <View className="flex-row gap-1">
         {cardNumbers.map((cardNumber, index) => (
-          <CardImage key={index} deck={deck} slot={cardNumber} width={CARD_WIDTH} hasShadow />
+          <CardImage key={index} deck={deck} slot={cardNumber} width={cardWidth} hasShadow />
         ))}
       </View>
       <View className="flex-1">

@@ -1,0 +1,1 @@
+export { CardNotesScreen as default } from '@/features/meanings/screens/CardNotesScreen';

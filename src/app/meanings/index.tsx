@@ -1,0 +1,1 @@
+export { MeaningsScreen as default } from '@/features/meanings/screens/MeaningsScreen';

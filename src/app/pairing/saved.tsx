@@ -1,0 +1,1 @@
+export { SavedPairsScreen as default } from '@/features/pairs/screens/SavedPairsScreen';
