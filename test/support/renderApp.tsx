@@ -5,6 +5,7 @@ import { ServicesProvider } from '@/features/shell/components/ServicesProvider';
 import { clearReadingEdits } from '@/state/readingEditStore';
 import { resetReadingFlow } from '@/state/readingFlowStore';
 import { hideToast } from '@/state/toastStore';
+import { useTourStore } from '@/state/tourStore';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 
 import { storeFixtures, type Fixtures } from './storeFixtures';
@@ -13,12 +14,18 @@ export { screen };
 
 /**
  * Starts the real routes at `initialUrl` and waits for the first screen's data. Timers are fake.
+ * The first-run tour starts dismissed, with no change to the stored settings, unless `allowsTour`.
  * To restart the app, call `screen.unmount()` and render again with the same services.
  */
-export async function renderApp(initialUrl = '/', services = createFakeServices()) {
+export async function renderApp(
+  initialUrl = '/',
+  services = createFakeServices(),
+  { allowsTour = false } = {},
+) {
   clearReadingEdits();
   resetReadingFlow();
   hideToast();
+  useTourStore.setState({ isDismissed: !allowsTour });
   renderRouter('./src/app', {
     initialUrl,
     wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,

@@ -8,6 +8,8 @@ import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { ROUTES } from '@/constants/routes';
+import { useTour } from '@/features/tour/hooks/useTour';
+import { TourScreen } from '@/features/tour/screens/TourScreen';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { commonStrings } from '@/strings/common';
 import { homeStrings } from '@/strings/home';
@@ -19,6 +21,10 @@ import { SectionTiles } from '../components/SectionTiles';
 export function HomeScreen() {
   const router = useRouter();
   const todayKey = useTodayKey();
+  const tour = useTour();
+
+  // The tour takes the place of Home, so a screen that a link opens is always above it.
+  if (tour.isOpen) return <TourScreen onClose={tour.close} />;
 
   return (
     <ScrollScreen>

@@ -1,0 +1,19 @@
+export const tourStrings = {
+  skip: 'Skip',
+  finish: 'Get started',
+  pageNumber: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
+  pages: {
+    welcome: {
+      title: 'A reading table in your pocket',
+      text: 'Three cards wait for you every day. When you have a question, shuffle and deal, or record the cards from your own deck.',
+    },
+    pairs: {
+      title: 'Cards speak in pairs',
+      text: 'The Letter is a message. With the Ship, it comes from abroad. Tap any card for its meaning, and find every pair written out.',
+    },
+    learning: {
+      title: 'Learn at your own pace',
+      text: 'Twelve short lessons take you from one card to all 36. There is no account, and everything you write stays on your phone.',
+    },
+  },
+};
