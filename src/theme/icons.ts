@@ -24,6 +24,7 @@ export const ICON_GLYPHS = {
   more: 'more-horizontal',
   next: 'chevron-right',
   pdf: 'file-text',
+  practice: 'award',
   previous: 'chevron-left',
   private: 'lock',
   rotate: 'rotate-cw',

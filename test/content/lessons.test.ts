@@ -1,3 +1,4 @@
+import { LESSON_COUNT } from '@/constants/course';
 import cards from '@assets/content/cards.json';
 import lessons from '@assets/content/lessons.json';
 import spreads from '@assets/content/spreads.json';
@@ -43,6 +44,10 @@ function expectDistinctCardNumbers(numbers) {
 describe('lessons.json', () => {
   it('orders 12 lessons from 1', () => {
     expect(lessons.map((lesson) => lesson.order)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
+  });
+
+  it('has as many lessons as LESSON_COUNT', () => {
+    expect(lessons).toHaveLength(LESSON_COUNT);
   });
 
   it.each(['id', 'title', 'summary', 'coverCard'] as const)(

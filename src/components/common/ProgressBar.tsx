@@ -4,9 +4,10 @@ interface ProgressBarProps {
   label: string;
   value: number;
   maximum: number;
+  isOnTable?: boolean;
 }
 
-export function ProgressBar({ label, value, maximum }: ProgressBarProps) {
+export function ProgressBar({ label, value, maximum, isOnTable = false }: ProgressBarProps) {
   return (
     <View
       accessible
@@ -15,10 +16,10 @@ export function ProgressBar({ label, value, maximum }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={maximum}
       aria-valuenow={value}
-      className="h-[5px] overflow-hidden rounded-full bg-border"
+      className={`h-[5px] overflow-hidden rounded-full ${isOnTable ? 'bg-table-edge' : 'bg-border'}`}
     >
       <View
-        className="h-full rounded-full bg-primary"
+        className={`h-full rounded-full ${isOnTable ? 'bg-highlight' : 'bg-primary'}`}
         style={{ width: `${maximum > 0 ? (100 * value) / maximum : 0}%` }}
       />
     </View>

@@ -1,0 +1,1 @@
+export { PracticeRoundScreen as default } from '@/features/practice/screens/PracticeRoundScreen';

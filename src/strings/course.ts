@@ -1,0 +1,23 @@
+export const courseStrings = {
+  title: 'Course',
+  heroTitle: 'From one card to all 36',
+  heroTitleComplete: 'You have finished the course',
+  progress: (completedCount: number, lessonCount: number) =>
+    `${completedCount} of ${lessonCount} lessons done`,
+  practice: 'Practice',
+  practiceDescription: 'Ten quick questions on cards and pairs',
+  lessons: 'Lessons',
+  lessonNumber: (order: number) => `Lesson ${order}`,
+  completedLessonNumber: (order: number) => `Lesson ${order} · Done`,
+  lessonPosition: (order: number, lessonCount: number) => `Lesson ${order} of ${lessonCount}`,
+  start: 'Start the course',
+  continueWith: (order: number) => `Continue with lesson ${order}`,
+  practise: 'Practise the cards',
+  tip: 'Try this',
+  backToExample: 'Back to the example',
+  variant: 'Variant',
+  lessonComplete: 'Lesson complete',
+  tryGuided: (spreadName: string) => `Guided Reading: ${spreadName}`,
+  nextLesson: (title: string) => `Next: ${title}`,
+  backToCourse: 'Back to the course',
+};
