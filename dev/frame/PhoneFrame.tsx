@@ -10,6 +10,9 @@ import {
   setSimulatedDate,
   type Fault,
 } from '../faults';
+import { storeSampleReadings } from '../sample-data/storeSampleReadings';
+import { createPreviewDatabase } from '../stand-ins/createPreviewDatabase';
+import { simulatedClock } from '../stand-ins/simulatedClock';
 
 const MIN_FRAME_WINDOW_WIDTH = 1000;
 const PORTRAIT_SIZE = { width: 390, height: 844 };
@@ -25,6 +28,15 @@ export function PhoneFrame() {
   const [launchCount, setLaunchCount] = useState(0);
   const restartApp = () => setLaunchCount(launchCount + 1);
 
+  async function addSampleReadings() {
+    try {
+      await storeSampleReadings(createPreviewDatabase(), simulatedClock.getNow());
+      restartApp();
+    } catch (error) {
+      window.alert(`The sample readings were not stored. ${error}`);
+    }
+  }
+
   return (
     <main className="preview">
       <iframe
@@ -39,6 +51,7 @@ export function PhoneFrame() {
         <p>A browser preview of the phone app. Its data stays in this browser.</p>
         <button onClick={() => setIsLandscape(!isLandscape)}>Rotate the phone</button>
         <button onClick={restartApp}>Restart the app</button>
+        <button onClick={addSampleReadings}>Add sample readings</button>
 
         <h2>Simulate</h2>
         {(Object.keys(FAULT_LABELS) as Fault[]).map((fault) => (

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
-import { memo, useRef } from 'react';
-import { Pressable, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { CardFan } from '@/components/cards/CardFan';
 import { AppText } from '@/components/common/AppText';
@@ -10,8 +11,9 @@ import { ROUTES } from '@/constants/routes';
 import type { ReadingSummary } from '@/domain/entities/Reading';
 import { useReadingDeck } from '@/queries/decks';
 import { commonStrings } from '@/strings/common';
-import { COMPACT_FONT_SCALE, GUTTER } from '@/theme/metrics';
+import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 
+import { useSwipeGesture } from '../hooks/useSwipeGesture';
 import { getSummaryDetails, getSummaryTitle } from '../services/describeSummary';
 
 const FAN_CARD_COUNT = 3;
@@ -26,66 +28,62 @@ interface ReadingRowProps {
 export const ReadingRow = memo(function ReadingRow({ summary, onDelete }: ReadingRowProps) {
   const router = useRouter();
   const deck = useReadingDeck(summary.deckId);
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const isSwipingRef = useRef(false);
   const requestDeletion = () => onDelete(summary);
+  const swipe = useSwipeGesture(requestDeletion);
 
   function openReading() {
-    if (!isSwipingRef.current) router.navigate(ROUTES.board(summary.id));
+    if (!swipe.isActive()) router.navigate(ROUTES.board(summary.id));
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      renderRightActions={renderDeleteIndicator}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
-      onSwipeableWillOpen={requestDeletion}
-      // A row never stays open, because the list recycles it for other readings.
-      onSwipeableOpen={() => swipeableRef.current?.close()}
-      containerStyle={{ marginBottom: 12 }}
-      childrenContainerStyle={{ paddingHorizontal: GUTTER }}
-    >
-      <Pressable
-        role="button"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={requestDeletion}
-        onPress={openReading}
-        onLongPress={requestDeletion}
-        className="flex-row items-center gap-2.5 rounded-2xl border border-border bg-surface py-2.5 pl-2 pr-3 active:bg-selected"
-      >
-        <View className="w-[94px]">
-          <CardFan
-            deck={deck}
-            slots={summary.placements.slice(0, FAN_CARD_COUNT)}
-            cardWidth={42}
-            overlap={0.52}
-            angle={6}
-          />
-        </View>
-        <View className="flex-1 gap-0.5">
-          <AppText variant="heading" numberOfLines={2}>
-            {getSummaryTitle(summary)}
-          </AppText>
-          <AppText variant="caption" tone="muted">
-            {getSummaryDetails(summary)}
-          </AppText>
-        </View>
-      </Pressable>
-    </Swipeable>
+    <View className="mx-4 mb-3">
+      <Animated.View style={[StyleSheet.absoluteFill, swipe.indicatorStyle]}>
+        <DeleteIndicator />
+      </Animated.View>
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <Animated.View style={swipe.rowStyle}>
+          <Pressable
+            role="button"
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={requestDeletion}
+            onPress={openReading}
+            onLongPress={requestDeletion}
+            className="flex-row items-center gap-2.5 rounded-2xl border border-border bg-surface py-2.5 pl-2 pr-3 active:bg-selected"
+          >
+            <View className="w-[94px]">
+              <CardFan
+                deck={deck}
+                slots={summary.placements.slice(0, FAN_CARD_COUNT)}
+                cardWidth={42}
+                overlap={0.52}
+                angle={6}
+              />
+            </View>
+            <View className="flex-1 gap-0.5">
+              <AppText variant="heading" numberOfLines={2}>
+                {getSummaryTitle(summary)}
+              </AppText>
+              <AppText variant="caption" tone="muted">
+                {getSummaryDetails(summary)}
+              </AppText>
+            </View>
+          </Pressable>
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 });
 
-function renderDeleteIndicator() {
+function DeleteIndicator() {
   return (
-    <View aria-hidden className="pr-4">
-      <View className="w-24 grow items-center justify-center gap-1 rounded-2xl bg-danger">
-        <Icon name="delete" tone="on-primary" />
-        <AppText variant="labelStrong" tone="on-primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {commonStrings.delete}
-        </AppText>
-      </View>
+    <View
+      aria-hidden
+      className="w-24 grow items-center justify-center gap-1 self-end rounded-2xl bg-danger"
+    >
+      <Icon name="delete" tone="on-primary" />
+      <AppText variant="labelStrong" tone="on-primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {commonStrings.delete}
+      </AppText>
     </View>
   );
 }
