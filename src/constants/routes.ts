@@ -35,6 +35,10 @@ export const ROUTES = {
   practiceRound: '/practice/round',
 
   spreads: '/spreads',
+  spread: (spreadId: string) => `/spreads/${spreadId}`,
+  newSpread: '/spreads/new',
+  duplicateSpread: (spreadId: string) => `/spreads/${spreadId}/duplicate`,
+  editSpread: (spreadId: string) => `/spreads/${spreadId}/edit`,
 
   decks: '/decks',
 

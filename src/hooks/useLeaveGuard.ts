@@ -2,6 +2,8 @@ import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 export interface LeaveGuard {
   /** True while an attempt to leave waits for `confirm` or `cancel`. */
   isAsking: boolean;
@@ -14,16 +16,19 @@ export interface LeaveGuard {
 /**
  * Holds back the header button, Android back and the iOS swipe while `isEnabled`.
  * Replacing the screen is the app moving its own flow forward, and is never held back.
+ * While `onBack` is given, going back calls it instead of leaving the screen.
  */
-export function useLeaveGuard(isEnabled: boolean): LeaveGuard {
+export function useLeaveGuard(isEnabled: boolean, onBack?: () => void): LeaveGuard {
   // A screen's own dispatch would tag the action with a route that an outer stack does not know.
   const navigation = useNavigationContainerRef();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isDisabledRef = useRef(false);
 
-  usePreventRemove(isEnabled, ({ data }) => {
-    if (isDisabledRef.current || data.action.type === 'REPLACE') navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+  usePreventRemove(isEnabled || onBack !== undefined, ({ data: { action } }) => {
+    if (isDisabledRef.current || action.type === 'REPLACE') navigation.dispatch(action);
+    else if (onBack && BACK_ACTION_TYPES.includes(action.type)) onBack();
+    else if (isEnabled) setBlockedAction(action);
+    else navigation.dispatch(action);
   });
 
   return {

@@ -10,6 +10,7 @@ import { useIsFocused } from 'expo-router';
 import {
   READING_PAGE_SIZE,
   type ReadingCursor,
+  type ReadingDependency,
   type ReadingFilter,
 } from '@/domain/repositories/ReadingRepository';
 import { useServices } from '@/services/useServices';
@@ -61,6 +62,16 @@ export function useClientNames() {
     queryKey: [...READING_LISTS_KEY, 'clientNames'],
     queryFn: () => database.runQuery(({ readings }) => readings.listClientNames()),
     subscribed: useIsFocused(),
+  });
+}
+
+/** The count is never cached, because it decides what a deletion removes. */
+export function useDependentReadingCount(dependency: ReadingDependency) {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: [...READING_LISTS_KEY, 'dependentCount', dependency],
+    queryFn: () => database.runQuery(({ readings }) => readings.countDependents(dependency)),
+    gcTime: 0,
   });
 }
 

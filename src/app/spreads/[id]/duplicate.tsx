@@ -1,0 +1,1 @@
+export { DuplicateSpreadScreen as default } from '@/features/spreads/screens/wizardScreens';

@@ -1,0 +1,1 @@
+export { EditSpreadScreen as default } from '@/features/spreads/screens/wizardScreens';

@@ -1,0 +1,1 @@
+export { SpreadsScreen as default } from '@/features/spreads/screens/SpreadsScreen';

@@ -1,0 +1,1 @@
+export { NewSpreadScreen as default } from '@/features/spreads/screens/wizardScreens';

@@ -1,0 +1,7 @@
+import type { SpreadSnapshot } from '@/domain/entities/Spread';
+import { spreadStrings } from '@/strings/spreads';
+
+/** Returns text such as "9 cards · Grid". */
+export function describeLayout({ positions, layoutType }: SpreadSnapshot): string {
+  return `${spreadStrings.cardCount(positions.length)} · ${spreadStrings.layoutTypes[layoutType]}`;
+}
