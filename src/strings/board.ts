@@ -5,6 +5,8 @@ export const boardStrings = {
   saved: 'Saved',
   export: 'Export',
   forClient: (clientName: string) => `For ${clientName}`,
+  expandTable: 'Fill the screen with the table',
+  showResults: 'Show the results again',
   chooseCard: 'Tap a card on the table',
   moveHint: 'Tap another card to move.',
   filterHint: 'Tap a card to see only its pairs.',

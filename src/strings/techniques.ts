@@ -42,7 +42,7 @@ export const techniqueStrings: Record<TechniqueId, TechniqueText> = {
   },
   houses: {
     name: 'Houses',
-    explanation: 'Each position belongs to a card, and colours what lands there.',
+    explanation: 'The name in gold is the house, which colours the card lying in it.',
     getTitle: () => 'Cards in their houses',
     getEmptyText: () => 'Houses need all 36 cards.',
   },

@@ -16,9 +16,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// expo-router's testing library installs Reanimated's mock, which lacks these two functions.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-  clamp: (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum),
-}));
+// expo-router's testing library installs Reanimated's mock. That mock lacks two functions, and its
+// shared values change identity on every render, unlike the real ones.
+jest.mock('react-native-reanimated/mock', () => {
+  const { useState } = require('react');
+  const reanimatedMock = jest.requireActual('react-native-reanimated/mock');
+  return {
+    ...reanimatedMock,
+    useSharedValue: (initialValue) => useState(reanimatedMock.useSharedValue(initialValue))[0],
+    useReducedMotion: () => false,
+    clamp: (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum),
+  };
+});

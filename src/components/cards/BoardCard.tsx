@@ -7,10 +7,11 @@ import { cardStrings } from '@/strings/cards';
 
 import { CardImage } from './CardImage';
 import { CardOutline } from './CardOutline';
+import { HouseOverlay } from './HouseOverlay';
 import { NumberBadge } from './NumberBadge';
 
 /** Below this width, the number printed on a card is too small to read. */
-export const MIN_LEGIBLE_CARD_WIDTH = 64;
+const MIN_LEGIBLE_CARD_WIDTH = 64;
 
 export type CardEmphasis = 'normal' | 'dimmed' | 'origin' | 'highlighted';
 
@@ -43,19 +44,15 @@ export const BoardCard = memo(function BoardCard(props: BoardCardProps) {
     >
       <View style={{ opacity: emphasis === 'dimmed' ? 0.3 : 1 }}>
         <CardImage deck={deck} slot={cardNumber} width={width} hasShadow={!isSmall} />
-        {isSmall && (
+        {isSmall && !props.showsHouse && (
           <NumberBadge
             value={cardNumber}
-            size={Math.min(17, width * 0.38)}
+            size={Math.min(16, width * 0.34)}
             variant="paper"
             style={{ position: 'absolute', left: 1, top: 1 }}
           />
         )}
-        {props.showsHouse && (
-          <View className="absolute bottom-0 left-0 rounded-tr-sm bg-table-edge pr-0.5 pt-0.5">
-            <CardImage deck={deck} slot={index + 1} width={width * 0.5} />
-          </View>
-        )}
+        {props.showsHouse && <HouseOverlay deck={deck} houseNumber={index + 1} cardWidth={width} />}
       </View>
       {emphasis === 'origin' && <CardOutline cardWidth={width} variant="origin" />}
       {emphasis === 'highlighted' && (
@@ -65,7 +62,7 @@ export const BoardCard = memo(function BoardCard(props: BoardCardProps) {
             value={props.badgeNumber}
             size={Math.min(24, width * 0.46)}
             variant="highlight"
-            style={{ position: 'absolute', right: -3, bottom: -3 }}
+            style={{ position: 'absolute', right: -3, [props.showsHouse ? 'top' : 'bottom']: -3 }}
           />
         </>
       )}

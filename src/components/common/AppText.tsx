@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 const VARIANT_CLASSES = {
   display: 'font-heading-strong text-[30px] leading-[36px]',
   title: 'font-heading-strong text-[21px] leading-[26px]',
+  compactTitle: 'font-heading-strong text-[17px] leading-[22px]',
   heading: 'font-heading text-[18px] leading-[24px]',
   body: 'font-text text-[16px] leading-[24px]',
   bodyStrong: 'font-text-strong text-[16px] leading-[24px]',

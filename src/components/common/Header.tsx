@@ -8,6 +8,9 @@ import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** A longer title is set smaller, so that it fits beside the actions. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -17,12 +20,13 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, actions }: HeaderProps) {
   const goBack = useGoBack();
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  const isCrowded = !!actions && title.length > MAX_LARGE_TITLE_LENGTH;
+  const textProps = { numberOfLines: 2, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
     <View className="flex-row items-center gap-2.5 px-4 pb-3 pt-2">
       <IconButton icon="back" label={commonStrings.back} onPress={goBack} />
       <View className="flex-1">
-        <AppText role="heading" variant="title" {...textProps}>
+        <AppText role="heading" variant={isCrowded ? 'compactTitle' : 'title'} {...textProps}>
           {title}
         </AppText>
         {!!subtitle && (

@@ -9,20 +9,17 @@ export interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Pinned above the home indicator and the keyboard. */
   footer?: ReactNode;
-  /** Lets the content use the whole width of a tablet or a phone in landscape. */
-  isFullWidth?: boolean;
 }
 
 /** The frame of every screen. Its children fill the space between the header and the footer. */
-export function Screen({ header, footer, isFullWidth = false, children }: ScreenProps) {
+export function Screen({ header, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const widthClasses = isFullWidth ? 'w-full' : 'w-full max-w-content self-center';
   return (
     <View
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View className={`flex-1 ${widthClasses}`}>
+      <View className="w-full max-w-content flex-1 self-center">
         {header}
         {children}
       </View>

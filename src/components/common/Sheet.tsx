@@ -30,7 +30,7 @@ export interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useAndroidBackButton(onClose);
@@ -53,7 +53,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + TOP_MARGIN}
+      maxDynamicContentSize={height - insets.top - TOP_MARGIN}
       // Unmounting also dismisses the modal, and by then another sheet may be open.
       onDismiss={() => isMountedRef.current && onClose()}
       backdropComponent={SheetBackdrop}

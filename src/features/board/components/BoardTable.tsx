@@ -2,18 +2,23 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fitLabelledBoard } from '@/components/cards/fitLabelledBoard';
 import { SpreadBoard } from '@/components/cards/SpreadBoard';
+import { IconButton } from '@/components/common/IconButton';
 import { TableSurface } from '@/components/common/TableSurface';
 import type { Deck } from '@/domain/entities/Deck';
 import type { Reading } from '@/domain/entities/Reading';
+import { boardStrings } from '@/strings/board';
 
+import type { TableSize } from '../hooks/useTableSize';
 import type { TechniqueState } from '../hooks/useTechnique';
 import { useZoomGesture } from '../hooks/useZoomGesture';
 
 const HORIZONTAL_PADDING = 8;
 const VERTICAL_PADDING = 14;
+const EXPAND_BUTTON_CLEARANCE = 62;
 const MAX_CARD_WIDTH = 200;
 /** Long enough for the second tap of a double tap to start and end. */
 const SINGLE_TAP_TIMEOUT_MS = 280;
@@ -22,22 +27,29 @@ interface BoardTableProps {
   deck: Deck;
   reading: Reading;
   technique: TechniqueState;
-  width: number;
-  maxHeight: number;
-  /** Takes all of `maxHeight`, instead of only what the cards need. */
-  fillsHeight: boolean;
+  size: TableSize;
   dealProgress?: SharedValue<number>;
   onOpenMeaning: (index: number) => void;
 }
 
 export function BoardTable(props: BoardTableProps) {
-  const { reading, technique, width, maxHeight, onOpenMeaning } = props;
+  const { reading, technique, size, onOpenMeaning } = props;
+  const { width, maxHeight, isLandscape, isExpanded } = size;
+  const insets = useSafeAreaInsets();
+  // In landscape, the margins clear the notch, the expand button and the home indicator.
+  const sideMargin = Math.max(insets.left, insets.right, EXPAND_BUTTON_CLEARANCE);
+  const margins = {
+    paddingLeft: isLandscape ? sideMargin : HORIZONTAL_PADDING,
+    paddingRight: isExpanded ? sideMargin : HORIZONTAL_PADDING,
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: Math.max(VERTICAL_PADDING, isLandscape ? insets.bottom : 0),
+  };
   const { layout, labelLineCount } = fitLabelledBoard(reading.spread.positions, {
-    maxWidth: width - 2 * HORIZONTAL_PADDING,
-    maxHeight: maxHeight - 2 * VERTICAL_PADDING,
+    maxWidth: width - margins.paddingLeft - margins.paddingRight,
+    maxHeight: maxHeight - margins.paddingTop - margins.paddingBottom,
     maxCardWidth: MAX_CARD_WIDTH,
   });
-  const height = props.fillsHeight ? maxHeight : layout.height + 2 * VERTICAL_PADDING;
+  const height = isLandscape ? maxHeight : layout.height + 2 * VERTICAL_PADDING;
   const { gesture, style, lastGestureTime } = useZoomGesture(width, height);
 
   const openMeaningUnlessZooming = useCallback(
@@ -55,7 +67,7 @@ export function BoardTable(props: BoardTableProps) {
       <GestureDetector gesture={gesture}>
         <View collapsable={false} className="flex-1">
           <Animated.View
-            style={[{ flex: 1, alignItems: 'center', justifyContent: 'center' }, style]}
+            style={[{ flex: 1, alignItems: 'center', justifyContent: 'center' }, margins, style]}
           >
             <SpreadBoard
               deck={props.deck}
@@ -72,6 +84,15 @@ export function BoardTable(props: BoardTableProps) {
           </Animated.View>
         </View>
       </GestureDetector>
+      {isLandscape && (
+        <View className="absolute left-3 top-3">
+          <IconButton
+            icon={isExpanded ? 'collapse' : 'expand'}
+            label={isExpanded ? boardStrings.showResults : boardStrings.expandTable}
+            onPress={size.toggleExpanded}
+          />
+        </View>
+      )}
     </TableSurface>
   );
 }

@@ -1,10 +1,9 @@
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDealProgress } from '@/components/cards/DealAnimation';
-import { Screen } from '@/components/common/Screen';
 import { ROUTES } from '@/constants/routes';
 import { isReadingComplete } from '@/domain/entities/Reading';
 import { LeaveReadingSheet } from '@/features/readings/components/LeaveReadingSheet';
@@ -12,6 +11,7 @@ import type { ReadingEditor } from '@/features/readings/components/ReadingLoader
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
+import { useTableSize } from '../hooks/useTableSize';
 import { useTechnique } from '../hooks/useTechnique';
 import { BoardFooter } from './BoardFooter';
 import { BoardHeader } from './BoardHeader';
@@ -21,10 +21,6 @@ import { ResultList } from './ResultList';
 import { TechniqueToolbar } from './TechniqueToolbar';
 
 const SCREEN_OPTIONS = { orientation: 'default' } as const;
-/** The header, toolbar and footer together. */
-const CONTROLS_HEIGHT = 200;
-const PORTRAIT_TABLE_RATIO = 0.74;
-const LANDSCAPE_TABLE_RATIO = 0.57;
 
 export function ReadingBoard({ editor }: { editor: ReadingEditor }) {
   const { reading } = editor;
@@ -39,7 +35,9 @@ function CompleteBoard({ editor }: { editor: ReadingEditor }) {
   const technique = useTechnique(reading);
   const isDealing = useLocalSearchParams().deal === 'true';
   const dealProgress = useDealProgress();
-  const { isLandscape, ...tableSize } = useTableSize();
+  const insets = useSafeAreaInsets();
+  const tableSize = useTableSize();
+  const { isLandscape, isExpanded } = tableSize;
   const [sheet, setSheet] = useState<BoardSheet | null>(null);
   const openMeaning = useCallback((index: number) => setSheet({ name: 'meaning', index }), []);
 
@@ -58,33 +56,35 @@ function CompleteBoard({ editor }: { editor: ReadingEditor }) {
   );
 
   return (
-    <Screen isFullWidth header={!isLandscape && header}>
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <Stack.Screen options={SCREEN_OPTIONS} />
+      {!isLandscape && header}
       <View className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
         <BoardTable
-          // Turning the phone resets the zoom.
-          key={String(isLandscape)}
-          {...tableSize}
+          // A new size resets the zoom.
+          key={tableSize.width}
+          size={tableSize}
           deck={deck}
           reading={reading}
           technique={technique}
-          fillsHeight={isLandscape}
           dealProgress={isDealing ? dealProgress : undefined}
           onOpenMeaning={openMeaning}
         />
-        <View className="flex-1">
-          <View className="w-full max-w-content flex-1 self-center">
-            {isLandscape && header}
-            <TechniqueToolbar technique={technique} />
-            <ResultList
-              editor={editor}
-              technique={technique}
-              onOpenMeaning={openMeaning}
-              onChooseSignificator={() => setSheet({ name: 'significator' })}
-            />
+        {!isExpanded && (
+          <View className="flex-1" style={{ paddingRight: insets.right }}>
+            <View className="w-full max-w-content flex-1 self-center">
+              {isLandscape && header}
+              <TechniqueToolbar technique={technique} />
+              <ResultList
+                editor={editor}
+                technique={technique}
+                onOpenMeaning={openMeaning}
+                onChooseSignificator={() => setSheet({ name: 'significator' })}
+              />
+            </View>
+            <BoardFooter editor={editor} />
           </View>
-          <BoardFooter editor={editor} />
-        </View>
+        )}
       </View>
       {sheet && (
         <BoardSheets
@@ -95,19 +95,6 @@ function CompleteBoard({ editor }: { editor: ReadingEditor }) {
         />
       )}
       <LeaveReadingSheet editor={editor} leaveGuard={leaveGuard} />
-    </Screen>
+    </View>
   );
-}
-
-/** The table lies above the results in portrait, and beside them in landscape. */
-function useTableSize() {
-  const dimensions = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const width = dimensions.width - insets.left - insets.right;
-  const height = dimensions.height - insets.top;
-  if (width > height) {
-    return { isLandscape: true, width: width * LANDSCAPE_TABLE_RATIO, maxHeight: height };
-  }
-  const maxHeight = (height - insets.bottom - CONTROLS_HEIGHT) * PORTRAIT_TABLE_RATIO;
-  return { isLandscape: false, width, maxHeight };
 }

@@ -43,7 +43,7 @@ export function ResultList({
   );
 
   function renderRow({ item: row }: { item: ResultRow }) {
-    const { groupTitle, badgeNumber, positionIndex, ...rowProps } = row;
+    const { groupTitle, badgeNumber, positionIndex, meaning, ...rowProps } = row;
     return (
       <View>
         {groupTitle && (
@@ -59,6 +59,7 @@ export function ResultList({
           }
           onPress={() => onOpenMeaning(positionIndex)}
         />
+        {meaning && <AppText className="pb-3">{meaning}</AppText>}
       </View>
     );
   }

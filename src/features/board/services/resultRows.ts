@@ -9,6 +9,8 @@ import { cardStrings } from '@/strings/cards';
 import { entryGroupStrings } from '@/strings/techniques';
 
 const KEYWORD_COUNT = 4;
+/** A spread this small has room to show each card's meaning in its list. */
+const MAX_EXPANDED_CARD_COUNT = 3;
 
 export interface ResultRow {
   cardNumbers: number[];
@@ -17,6 +19,7 @@ export interface ResultRow {
   /** The position whose meaning the row opens. */
   positionIndex: number;
   overline?: string;
+  meaning?: string;
   /** Set on the first row of each group. */
   groupTitle?: string;
   /** The number on the position's badge, or 0 when it is not highlighted. */
@@ -28,6 +31,7 @@ export function listCardRows({ placements, spread }: Reading): ResultRow[] {
     cardNumbers: [cardNumber],
     title: getCard(cardNumber).name,
     text: getCard(cardNumber).keywords.slice(0, KEYWORD_COUNT).join(', '),
+    meaning: placements.length <= MAX_EXPANDED_CARD_COUNT ? getCard(cardNumber).meaning : undefined,
     positionIndex: index,
     overline: cardStrings.position(index + 1, getItemAt(spread.positions, index).label),
     badgeNumber: 0,

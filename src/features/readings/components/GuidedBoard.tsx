@@ -57,9 +57,7 @@ export function GuidedBoard({ deck, reading, stepIndex }: GuidedBoardProps) {
   }
 
   return (
-    <TableSurface
-      className={`items-center rounded-3xl pt-5 ${labelLineCount > 1 ? 'pb-1' : 'pb-4'}`}
-    >
+    <TableSurface className="items-center rounded-3xl py-4">
       <PositionLayer layout={layout} renderPosition={renderPosition} />
     </TableSurface>
   );
