@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { registerOpenSheet } from '@/state/sheetStore';
 import { commonStrings } from '@/strings/common';
-import { MAX_CONTENT_WIDTH } from '@/theme/metrics';
+import { GUTTER, MAX_CONTENT_WIDTH } from '@/theme/metrics';
 import { usePalette } from '@/theme/ThemeScope';
 
 import { AppText } from './AppText';
@@ -67,13 +67,14 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         backgroundColor: palette.background,
       }}
     >
-      <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+      <BottomSheetScrollView>
         <View
           role="dialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          className="gap-3 px-4 pb-4 pt-2"
+          className="gap-3 px-4 pt-2"
+          style={{ paddingBottom: insets.bottom + GUTTER }}
         >
           <View className="h-1 w-9 self-center rounded-full bg-outline opacity-50" />
           <View className="flex-row items-center gap-3">
