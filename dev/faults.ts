@@ -5,6 +5,7 @@ export const FAULT_LABELS = {
   readsFail: 'Database reads fail',
   readsHang: 'Database reads never finish',
   cameraDenied: 'Camera access is denied',
+  cameraUnavailable: 'The camera does not start',
   photosDenied: 'Photo library access is denied',
 };
 

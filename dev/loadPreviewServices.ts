@@ -2,13 +2,17 @@ import type { AppServices } from '@/services/AppServices';
 
 import { browserDocumentPicker } from './stand-ins/browserDocumentPicker';
 import { browserExportFiles } from './stand-ins/browserExportFiles';
+import { browserImaging } from './stand-ins/browserImaging';
+import { browserPhotoPicker } from './stand-ins/browserPhotoPicker';
 import { browserPhotoSaver } from './stand-ins/browserPhotoSaver';
 import { browserPrinter } from './stand-ins/browserPrinter';
 import { browserRandomSource } from './stand-ins/browserRandomSource';
 import { browserSharing } from './stand-ins/browserSharing';
+import { browserTemporaryPhotos } from './stand-ins/browserTemporaryPhotos';
 import { captureBrowserView } from './stand-ins/captureBrowserView';
 import { createPreviewDatabase } from './stand-ins/createPreviewDatabase';
 import { loadImageStorage } from './stand-ins/loadImageStorage';
+import { simulatedCamera } from './stand-ins/simulatedCamera';
 import { simulatedClock } from './stand-ins/simulatedClock';
 
 export async function loadPreviewServices(): Promise<AppServices> {
@@ -17,6 +21,10 @@ export async function loadPreviewServices(): Promise<AppServices> {
     database: createPreviewDatabase(),
     documentPicker: browserDocumentPicker,
     clock: simulatedClock,
+    camera: simulatedCamera,
+    photoPicker: browserPhotoPicker,
+    imaging: browserImaging,
+    temporaryPhotos: browserTemporaryPhotos,
     random: browserRandomSource,
     exportFiles: browserExportFiles,
     captureView: captureBrowserView,

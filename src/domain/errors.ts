@@ -13,3 +13,11 @@ export class NewerDatabaseError extends Error {
     super(`Database version ${storedVersion} exceeds supported version ${supportedVersion}.`);
   }
 }
+
+export class UnreadableImageError extends Error {
+  override name = 'UnreadableImage';
+
+  constructor(uri: string, options?: ErrorOptions) {
+    super(`The file at ${uri} could not be decoded as an image.`, options);
+  }
+}

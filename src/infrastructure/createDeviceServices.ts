@@ -3,10 +3,14 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { AppServices } from '@/services/AppServices';
 
 import { deviceDocumentPicker } from './backup/deviceDocumentPicker';
+import { deviceCamera } from './camera/deviceCamera';
 import { createSqliteDatabase } from './database/createSqliteDatabase';
 import { deviceHaptics } from './device/deviceHaptics';
 import { deviceRandomSource } from './device/deviceRandomSource';
 import { createImageStorage } from './filesystem/createImageStorage';
+import { deviceImaging } from './imaging/deviceImaging';
+import { deviceTemporaryPhotos } from './imaging/deviceTemporaryPhotos';
+import { devicePhotoPicker } from './picker/devicePhotoPicker';
 import { captureView } from './sharing/captureView';
 import { createExportFiles } from './sharing/createExportFiles';
 import { devicePhotoSaver } from './sharing/devicePhotoSaver';
@@ -18,6 +22,10 @@ export function createDeviceServices(): AppServices {
     database: createSqliteDatabase(() => openDatabaseAsync('clover-and-key.db')),
     documentPicker: deviceDocumentPicker,
     clock: { getNow: () => new Date() },
+    camera: deviceCamera,
+    photoPicker: devicePhotoPicker,
+    imaging: deviceImaging,
+    temporaryPhotos: deviceTemporaryPhotos,
     random: deviceRandomSource,
     exportFiles: createExportFiles(deviceRandomSource.createId),
     captureView,

@@ -10,6 +10,7 @@ import {
 } from './createFakeExportDevices';
 import { createFakeExportFiles } from './createFakeExportFiles';
 import { createFakeImageStorage } from './createFakeImageStorage';
+import { createFakePhotoServices } from './createFakePhotoServices';
 import { createFakeRandomSource } from './createFakeRandomSource';
 import { createFakeSharing } from './createFakeSharing';
 
@@ -20,6 +21,7 @@ export function createFakeServices() {
     database: createFakeDatabase(),
     documentPicker: createFakeDocumentPicker(),
     clock: createFakeClock(),
+    ...createFakePhotoServices(),
     random: createFakeRandomSource(),
     exportFiles,
     captureView: createFakeCaptureView(),

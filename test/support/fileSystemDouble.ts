@@ -85,7 +85,7 @@ export class Directory extends Entry {
   }
 
   get exists() {
-    return this.path.endsWith('://') || fileSystem.directories.has(this.path);
+    return /:\/\/\.?$/.test(this.path) || fileSystem.directories.has(this.path);
   }
 
   create(options = {}) {
