@@ -41,6 +41,12 @@ export const ROUTES = {
   editSpread: (spreadId: string) => `/spreads/${spreadId}/edit`,
 
   decks: '/decks',
+  newDeck: '/decks/new',
+  deck: (deckId: string) => `/decks/${deckId}`,
+  renameDeck: (deckId: string) => `/decks/${deckId}/rename`,
+  scanDeck: (deckId: string) => `/decks/${deckId}/scan`,
+  scanSlot: (deckId: string, slot: number) => `/decks/${deckId}/scan?slot=${slot}`,
+  cropSlot: (deckId: string, slot: number) => `/decks/${deckId}/crop?slot=${slot}`,
 
   settings: '/settings',
   shuffleSettings: '/settings/shuffle',

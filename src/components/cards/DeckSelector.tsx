@@ -11,14 +11,16 @@ const COVER_SLOTS = [BACK_SLOT, 2];
 
 interface DeckSelectorProps {
   deckId: string;
+  excludedDeckId?: string;
   onChange: (deckId: string) => void;
 }
 
 /** Lists every deck. An incomplete deck shows its card count and cannot be chosen. */
-export function DeckSelector({ deckId, onChange }: DeckSelectorProps) {
+export function DeckSelector({ deckId, excludedDeckId, onChange }: DeckSelectorProps) {
+  const decks = useDecks().filter((deck) => deck.id !== excludedDeckId);
   return (
     <HorizontalScroller>
-      {useDecks().map((deck) => (
+      {decks.map((deck) => (
         <SelectableCard
           key={deck.id}
           label={deck.name}

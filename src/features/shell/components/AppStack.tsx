@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ToastHost } from '@/components/common/ToastHost';
+import { useDeckRecovery } from '@/features/decks/hooks/useDeckRecovery';
 import { useReadingWriter } from '@/features/readings/hooks/useReadingWriter';
 import { useSheetStore } from '@/state/sheetStore';
 import { usePalette } from '@/theme/ThemeScope';
@@ -15,6 +16,7 @@ export function AppStack() {
   const { width, height } = useWindowDimensions();
   const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
   useReadingWriter();
+  useDeckRecovery();
 
   return (
     <BottomSheetModalProvider>

@@ -1,0 +1,1 @@
+export { RenameDeckScreen as default } from '@/features/decks/screens/RenameDeckScreen';

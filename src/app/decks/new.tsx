@@ -1,0 +1,1 @@
+export { NewDeckScreen as default } from '@/features/decks/screens/NewDeckScreen';

@@ -1,0 +1,33 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type Control } from 'react-hook-form';
+import { z } from 'zod';
+
+import { FormTextField } from '@/components/forms/FormTextField';
+import { MAX_DECK_NAME_LENGTH } from '@/domain/entities/Deck';
+import { commonStrings } from '@/strings/common';
+import { deckStrings } from '@/strings/decks';
+
+const deckNameSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, deckStrings.nameMissing)
+    .max(MAX_DECK_NAME_LENGTH, commonStrings.tooLong(MAX_DECK_NAME_LENGTH)),
+});
+
+export function useDeckNameForm(name: string) {
+  return useForm({ resolver: zodResolver(deckNameSchema), defaultValues: { name } });
+}
+
+export function DeckNameField({ control }: { control: Control<z.infer<typeof deckNameSchema>> }) {
+  return (
+    <FormTextField
+      control={control}
+      name="name"
+      label={deckStrings.nameLabel}
+      placeholder={deckStrings.namePlaceholder}
+      characterLimit={MAX_DECK_NAME_LENGTH}
+      returnKeyType="done"
+    />
+  );
+}
