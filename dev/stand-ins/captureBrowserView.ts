@@ -2,6 +2,9 @@ import html2canvas from 'html2canvas';
 
 import type { CaptureView } from '@/services/CaptureView';
 
+// html2canvas finds a font's baseline with a 1-pixel inline image, which Tailwind makes a block.
+document.head.insertAdjacentHTML('beforeend', '<style>img[width="1"] { display: inline }</style>');
+
 /** react-native-web paints an image as a background, which html2canvas blurs, over a hidden `img`. */
 function revealImages(_document: Document, view: HTMLElement) {
   for (const image of view.querySelectorAll('img')) {

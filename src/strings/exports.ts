@@ -1,11 +1,11 @@
 export const exportStrings = {
   sheetTitle: 'Share this reading',
   pdf: 'Export PDF',
-  pdfDetail: 'One page with the cards, question and notes',
+  pdfDetail: 'One page, with question and notes',
   pdfPending: 'Setting out the page…',
   pdfFailed: 'The PDF couldn’t be made.',
   image: 'Export Image',
-  imageDetail: 'The whole table, to send or keep in Photos',
+  imageDetail: 'The cards, to send or save',
   settings: 'Export settings',
   noReaderName: 'No name yet',
   privateNotesHint: 'Your private notes are never included.',
@@ -45,7 +45,7 @@ export const exportSettingsStrings = {
   readerNameHint: 'Printed after “Read by” on PDFs and images. Leave it empty to stay unnamed.',
   quality: 'Image quality',
   qualities: { normal: 'Normal (2×)', high: 'High (3×)' },
-  qualityHint: 'Normal suits messages. High is sharper in print, and a larger file.',
+  qualityHint: 'Normal suits messages. High is sharper in print.',
   paperSize: 'Paper size',
   paperSizes: { a4: 'A4', letter: 'US Letter' },
   paperSizeHint:

@@ -30,7 +30,7 @@ async function shareImage(app, page) {
 for (const [spreadId, deckId, spreadName, firstEntry] of [
   ['single-card', 'nocturne', 'Single Card', '1 Book Theme'],
   ['box-of-nine', 'carnival', 'Box of Nine', '1 Book Earlier thoughts'],
-  ['grand-tableau-8x4', 'heirloom', 'Grand Tableau 8×4+4', '1 Book House of Rider'],
+  ['grand-tableau-8x4', 'heirloom', 'Grand Tableau 8×4+4', '1 Book · House of Rider'],
 ]) {
   test(`acceptance check 9: Export PDF shares ${spreadName} as one page`, async ({ app, page }) => {
     const readings = [buildReading({ spreadId, deckId, ...TEXTS })];
@@ -61,7 +61,7 @@ test('previews and shares a Grand Tableau at high quality', async ({ app, page }
   const image = await shareImage(app, page);
 
   expect(image).toMatchObject({ fileName: 'Grand Tableau 8×4+4 2027-01-09.png', format: 'png' });
-  expect(image.size).toEqual([3660, 3984]);
+  expect(image.size).toEqual([3660, 4074]);
 });
 
 test('exports the same pixels in the light and dark themes', async ({ app, page }) => {

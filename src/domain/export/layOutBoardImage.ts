@@ -15,7 +15,7 @@ export const IMAGE_TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export const IMAGE_MARGIN = 44;
-/** The space between a card and its name. */
+/** The space above, below and between captions. */
 export const CAPTION_GAP = 6;
 
 /** iOS can capture a larger view as a blank image. */
@@ -66,7 +66,7 @@ function layOutBoard(cards: ExportedCard[]) {
     maxWidth: Infinity,
     maxHeight: Infinity,
     maxCardWidth: cardWidth,
-    labelHeight: CAPTION_GAP + cardName.lineHeight + Math.max(...labelHeights),
+    labelHeight: 2 * CAPTION_GAP + cardName.lineHeight + Math.max(...labelHeights),
     labelWidth: columnWidth,
   });
 }

@@ -56,7 +56,7 @@ function measureLegend(cards: ExportedCard[], width: number, styles: PdfTextStyl
       ? 2 * rulePadding +
         styles.cardName.lineHeight +
         measureTextHeight(label, textWidth, styles.body)
-      : measureTextHeight(`${cardName} ${label}`, textWidth, styles.body);
+      : measureTextHeight(`${cardName} · ${label}`, textWidth, styles.body);
 
   const rows = splitChunks(cards, legendColumnCount);
   return sumValues(rows.map((row) => ruleWidth + Math.max(...row.map(measureEntry))));

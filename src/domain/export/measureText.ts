@@ -10,7 +10,7 @@ const FACE_WIDTH_FACTORS = { text: 1, heading: 1.18 };
 /** Upper bounds of glyph advances in em, in the phones' fonts. The first match applies. */
 const GLYPH_WIDTHS: [RegExp, number][] = [
   [/[\p{Mn}\p{Cf}]/u, 0],
-  [/[ ijlI.,:;'’!]/, 0.3],
+  [/[ ijlI.,:;'’!·]/, 0.3],
   [/[frt()-]/, 0.39],
   [/[mwæœжмфшщыюљњ]/, 0.9],
   [/[MW@%]/, 1.02],

@@ -4,7 +4,6 @@ import { PixelRatio, View } from 'react-native';
 import type { Deck } from '@/domain/entities/Deck';
 import { getPixelSize, type ExportCanvas } from '@/domain/export/ExportCanvas';
 import type { ExportedCard } from '@/domain/export/ExportedReading';
-import { POSITION_NUMBER_STYLE } from '@/domain/export/fitPdfPage';
 import {
   CAPTION_GAP,
   getCaptionWidth,
@@ -21,6 +20,8 @@ import { ExportCardImage } from './ExportCardImage';
 /** A view at zero opacity would be captured as transparent. */
 const OFF_SCREEN_LEFT = -10_000;
 const FRAME_INSET = 14;
+const BADGE_SIZE = 13;
+const BADGE_TEXT_STYLE = { face: 'text', fontSize: 8, lineHeight: BADGE_SIZE } as const;
 
 export interface ExportScene {
   deck: Deck;
@@ -64,12 +65,7 @@ export function ExportView({ deck, cards, canvas, heading, ref, onReady }: Expor
         {heading ? (
           <Caption card={card} width={captionWidth} unit={unit} />
         ) : (
-          <CanvasText
-            text={String(index + 1)}
-            textStyle={POSITION_NUMBER_STYLE}
-            color="highlight"
-            unit={unit}
-          />
+          <PositionBadge positionNumber={index + 1} unit={unit} />
         )}
       </View>
     );
@@ -100,6 +96,29 @@ function Caption({ card, width, unit }: { card: ExportedCard; width: number; uni
     <View style={{ width: width * unit, paddingTop: CAPTION_GAP * unit }}>
       <CanvasText text={card.cardName} textStyle={cardName} color="on-table" unit={unit} />
       <CanvasText text={card.label} textStyle={label} color="on-table-muted" unit={unit} />
+    </View>
+  );
+}
+
+function PositionBadge({ positionNumber, unit }: { positionNumber: number; unit: number }) {
+  const size = BADGE_SIZE * unit;
+  return (
+    <View
+      className="absolute bg-highlight"
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        right: -2 * unit,
+        bottom: -2 * unit,
+      }}
+    >
+      <CanvasText
+        text={String(positionNumber)}
+        textStyle={BADGE_TEXT_STYLE}
+        color="ink"
+        unit={unit}
+      />
     </View>
   );
 }

@@ -42,6 +42,7 @@ img { display: block; width: 100%; height: ${toLength(page.image.height)}; borde
 .entry p { min-width: 0; color: ${muted}; }
 .entry b { color: ${foreground}; }
 .number { flex: none; width: ${toLength(PDF_METRICS.positionNumberWidth)}; color: ${accent}; font-weight: 700; }
+.inline b::after { content: ' ·'; color: ${muted}; font-weight: 400; }
 .stacked .entry { padding: ${toLength(PDF_METRICS.rulePadding)} 0; }
 .stacked b { display: block; ${toFont(styles.cardName, 700)}; }
 .notes { grid-auto-flow: column; }
