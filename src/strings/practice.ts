@@ -6,7 +6,18 @@ export const practiceStrings = {
   progress: (learntCount: number, cardCount: number) =>
     `${learntCount} of ${cardCount} cards learnt`,
   explanation: (streakLength: number) =>
-    `A round is ten questions on cards, keywords and pairs. A card is learnt after ${streakLength} right answers in a row, and one you miss comes back sooner.`,
+    `A round is ten questions. A card is learnt after ${streakLength} right answers in a row, and one you miss comes back sooner.`,
+  kinds: {
+    cardToKeywords: {
+      title: 'Card to keywords',
+      description: 'See a card, and pick what it means.',
+    },
+    keywordsToCard: {
+      title: 'Keywords to card',
+      description: 'Read three keywords, and find their card.',
+    },
+    pairToMeaning: { title: 'Pair to meaning', description: 'Read two cards together, in order.' },
+  },
   cardsMet: 'Cards met so far',
   rightAnswers: 'Right answers',
   fraction: (count: number, totalCount: number) => `${count} of ${totalCount}`,

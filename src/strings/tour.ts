@@ -9,7 +9,7 @@ export const tourStrings = {
     },
     pairs: {
       title: 'Cards speak in pairs',
-      text: 'The Letter is a message. With the Ship, it comes from abroad. Tap any card for its meaning, and find every pair written out.',
+      text: 'The Letter is a message. With the Ship, it comes from abroad. You’ll find every card and every pair written out in Meanings.',
     },
     learning: {
       title: 'Learn at your own pace',

@@ -8,7 +8,7 @@ import { getLessonSpread, LESSONS } from '@/content/lessons';
 import type { Lesson } from '@/domain/entities/Lesson';
 import { courseStrings } from '@/strings/course';
 
-import { CompletionMark } from './LessonRow';
+import { CompletionMark } from './CompletionMark';
 
 export function LessonEnding({ lesson, isCompleted }: { lesson: Lesson; isCompleted: boolean }) {
   const router = useRouter();

@@ -8,6 +8,8 @@ import type { Lesson } from '@/domain/entities/Lesson';
 import { useDefaultDeck } from '@/queries/decks';
 import { courseStrings } from '@/strings/course';
 
+import { CompletionMark } from './CompletionMark';
+
 export function LessonRow({ lesson, isCompleted }: { lesson: Lesson; isCompleted: boolean }) {
   const router = useRouter();
   const getOverline = isCompleted
@@ -25,14 +27,6 @@ export function LessonRow({ lesson, isCompleted }: { lesson: Lesson; isCompleted
         trailing={isCompleted ? <CompletionMark /> : <Icon name="next" tone="muted" />}
         onPress={() => router.navigate(ROUTES.lesson(lesson.id))}
       />
-    </View>
-  );
-}
-
-export function CompletionMark() {
-  return (
-    <View className="h-6 w-6 items-center justify-center rounded-full bg-primary">
-      <Icon name="check" size={15} tone="on-primary" />
     </View>
   );
 }

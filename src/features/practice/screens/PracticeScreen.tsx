@@ -49,7 +49,13 @@ function PracticeProgress({ records }: { records: PracticeRecord[] }) {
         maximum={CARD_COUNT}
       />
       <AppText tone="muted">{practiceStrings.explanation(LEARNT_STREAK_LENGTH)}</AppText>
-      {records.length > 0 && (
+      {records.length === 0 ? (
+        <RowGroup>
+          <ListRow icon="image" {...practiceStrings.kinds.cardToKeywords} />
+          <ListRow icon="search" {...practiceStrings.kinds.keywordsToCard} />
+          <ListRow icon="combinations" {...practiceStrings.kinds.pairToMeaning} />
+        </RowGroup>
+      ) : (
         <RowGroup>
           <ListRow
             icon="decks"

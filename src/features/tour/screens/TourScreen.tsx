@@ -24,12 +24,16 @@ export function TourScreen({ onClose }: { onClose: () => void }) {
   const pageWidth = useContentWidth() + 2 * GUTTER;
   const pagerRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
-  const isLastPage = pageIndex >= PAGES.length - 1;
+  const isLastPage = pageIndex === PAGES.length - 1;
+
+  function scrollToPage(index: number) {
+    pagerRef.current?.scrollTo({ x: index * pageWidth, animated: false });
+  }
 
   function showNextPage() {
     const nextIndex = pageIndex + 1;
     setPageIndex(nextIndex);
-    pagerRef.current?.scrollTo({ x: nextIndex * pageWidth, animated: false });
+    scrollToPage(nextIndex);
     AccessibilityInfo.announceForAccessibility(getItemAt(PAGES, nextIndex).title);
   }
 
@@ -64,6 +68,8 @@ export function TourScreen({ onClose }: { onClose: () => void }) {
         bounces={false}
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
+        // Turning a tablet changes the width of the pages.
+        onContentSizeChange={() => scrollToPage(pageIndex)}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
           setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
