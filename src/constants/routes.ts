@@ -54,5 +54,6 @@ export const ROUTES = {
   widgetSettings: '/settings/widget',
   backup: '/settings/backup',
   about: '/settings/about',
+  license: (licenseId: string) => `/settings/licenses/${licenseId}`,
   reset: '/settings/reset',
 };
