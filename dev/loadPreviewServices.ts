@@ -9,6 +9,7 @@ import { browserPrinter } from './stand-ins/browserPrinter';
 import { browserRandomSource } from './stand-ins/browserRandomSource';
 import { browserSharing } from './stand-ins/browserSharing';
 import { browserTemporaryPhotos } from './stand-ins/browserTemporaryPhotos';
+import { browserWidgetHost } from './stand-ins/browserWidgetHost';
 import { captureBrowserView } from './stand-ins/captureBrowserView';
 import { createPreviewDatabase } from './stand-ins/createPreviewDatabase';
 import { loadImageStorage } from './stand-ins/loadImageStorage';
@@ -33,5 +34,6 @@ export async function loadPreviewServices(): Promise<AppServices> {
     sharing: browserSharing,
     haptics: { play: () => undefined },
     imageStorage,
+    widgetHost: browserWidgetHost,
   };
 }

@@ -13,6 +13,7 @@ import {
 import { storeSampleReadings } from '../sample-data/storeSampleReadings';
 import { createPreviewDatabase } from '../stand-ins/createPreviewDatabase';
 import { simulatedClock } from '../stand-ins/simulatedClock';
+import { WidgetPreview } from '../widget/WidgetPreview';
 
 const MIN_FRAME_WINDOW_WIDTH = 1000;
 const PORTRAIT_SIZE = { width: 390, height: 844 };
@@ -26,7 +27,12 @@ export function shouldShowPhoneFrame(): boolean {
 export function PhoneFrame() {
   const [isLandscape, setIsLandscape] = useState(false);
   const [launchCount, setLaunchCount] = useState(0);
-  const restartApp = () => setLaunchCount(launchCount + 1);
+  const [launchUrl, setLaunchUrl] = useState(window.location.href);
+
+  function restartApp(url = window.location.href) {
+    setLaunchUrl(url);
+    setLaunchCount(launchCount + 1);
+  }
 
   async function addSampleReadings() {
     try {
@@ -42,7 +48,7 @@ export function PhoneFrame() {
       <iframe
         key={launchCount}
         title="Clover & Key"
-        src={window.location.href}
+        src={launchUrl}
         allow="camera"
         style={isLandscape ? LANDSCAPE_SIZE : PORTRAIT_SIZE}
       />
@@ -50,8 +56,11 @@ export function PhoneFrame() {
         <h1>Clover &amp; Key</h1>
         <p>A browser preview of the phone app. Its data stays in this browser.</p>
         <button onClick={() => setIsLandscape(!isLandscape)}>Rotate the phone</button>
-        <button onClick={restartApp}>Restart the app</button>
+        <button onClick={() => restartApp()}>Restart the app</button>
         <button onClick={addSampleReadings}>Add sample readings</button>
+
+        <h2>Home Screen widget</h2>
+        <WidgetPreview onOpen={restartApp} />
 
         <h2>Simulate</h2>
         {(Object.keys(FAULT_LABELS) as Fault[]).map((fault) => (

@@ -53,3 +53,10 @@
   background: #1b2c26;
   color-scheme: dark;
 }
+
+.preview button.widget {
+  padding: 0;
+  border: 0;
+  background: none;
+  line-height: normal;
+}

@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import type { AppServices } from '@/services/AppServices';
 
@@ -16,6 +17,8 @@ import { createExportFiles } from './sharing/createExportFiles';
 import { devicePhotoSaver } from './sharing/devicePhotoSaver';
 import { devicePrinter } from './sharing/devicePrinter';
 import { deviceSharing } from './sharing/deviceSharing';
+import { androidWidgetHost } from './widget/androidWidgetHost';
+import { iosWidgetHost } from './widget/iosWidgetHost';
 
 export function createDeviceServices(): AppServices {
   return {
@@ -34,5 +37,6 @@ export function createDeviceServices(): AppServices {
     sharing: deviceSharing,
     haptics: deviceHaptics,
     imageStorage: createImageStorage(),
+    widgetHost: Platform.OS === 'ios' ? iosWidgetHost : androidWidgetHost,
   };
 }

@@ -11,6 +11,7 @@ import type { Printer } from '@/domain/services/Printer';
 import type { RandomSource } from '@/domain/services/RandomSource';
 import type { Sharing } from '@/domain/services/Sharing';
 import type { TemporaryPhotos } from '@/domain/services/TemporaryPhotos';
+import type { WidgetHost } from '@/domain/services/WidgetHost';
 
 import type { Camera } from './Camera';
 import type { CaptureView } from './CaptureView';
@@ -32,4 +33,5 @@ export interface AppServices {
   sharing: Sharing;
   haptics: Haptics;
   imageStorage: ImageStorage;
+  widgetHost: WidgetHost;
 }

@@ -3,7 +3,7 @@ export const aboutStrings = {
   version: (version: string) => `Version ${version}`,
   reflectionTitle: 'For reflection',
   reflection:
-    'The cards are a way to think things over. They don’t foretell the future, and they are no substitute for medical, legal or financial advice.',
+    'The cards are a way to think things over. They are no substitute for medical, legal or financial advice.',
   privacy: 'Your privacy',
   nothingCollectedTitle: 'Nothing is collected',
   nothingCollected:

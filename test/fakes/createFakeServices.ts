@@ -13,6 +13,7 @@ import { createFakeImageStorage } from './createFakeImageStorage';
 import { createFakePhotoServices } from './createFakePhotoServices';
 import { createFakeRandomSource } from './createFakeRandomSource';
 import { createFakeSharing } from './createFakeSharing';
+import { createFakeWidgetHost } from './createFakeWidgetHost';
 
 export function createFakeServices() {
   const exportFiles = createFakeExportFiles();
@@ -30,5 +31,6 @@ export function createFakeServices() {
     sharing: createFakeSharing(exportFiles),
     haptics: { play: jest.fn() },
     imageStorage,
+    widgetHost: createFakeWidgetHost(),
   } satisfies AppServices;
 }

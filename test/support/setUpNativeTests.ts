@@ -28,3 +28,11 @@ jest.mock('react-native-reanimated/mock', () => {
     clamp: (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum),
   };
 });
+
+// Only the native module is replaced, so the library still builds the real widget tree.
+jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
+  AndroidWidget: {
+    drawWidgetById: jest.fn(),
+    getWidgetInfo: jest.fn(async () => [{ widgetId: 7, width: 320, height: 180 }]),
+  },
+}));

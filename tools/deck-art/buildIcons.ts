@@ -3,6 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { serializeGoldKey, serializeKeySilhouette } from './icons/cloverKey';
+import { renderWidgetPreview } from './icons/renderWidgetPreview';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../assets');
 /** Keeps the key inside the circle, 66/108 of the width, that every Android launcher shows. */
@@ -41,6 +42,7 @@ async function buildIcons() {
     'monochrome-icon': createImage(scaleMarkup(serializeKeySilhouette('#fff'), ADAPTIVE_SCALE)),
     'splash-light': createImage(serializeSplash('#b9852f')),
     'splash-dark': createImage(serializeSplash('#e2bd68')),
+    'widget-preview': await renderWidgetPreview(),
   };
   for (const [name, image] of Object.entries(images)) {
     await image.png({ compressionLevel: 9 }).toFile(path.join(ASSET_DIRECTORY, `${name}.png`));

@@ -8,6 +8,7 @@ function loadFont(fontFile: string): Font {
 
 export const ABRIL_FATFACE = loadFont('abril-fatface/400Regular/AbrilFatface_400Regular');
 export const CINZEL = loadFont('cinzel/600SemiBold/Cinzel_600SemiBold');
+export const FIGTREE = loadFont('figtree/600SemiBold/Figtree_600SemiBold');
 export const IM_FELL = loadFont('im-fell-english-sc/400Regular/IMFellEnglishSC_400Regular');
 export const YOUNG_SERIF = loadFont('young-serif/400Regular/YoungSerif_400Regular');
 

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ToastHost } from '@/components/common/ToastHost';
 import { useDeckRecovery } from '@/features/decks/hooks/useDeckRecovery';
 import { useReadingWriter } from '@/features/readings/hooks/useReadingWriter';
+import { WidgetPublisher } from '@/features/widget/components/WidgetPublisher';
 import { useSheetStore } from '@/state/sheetStore';
 import { usePalette } from '@/theme/ThemeScope';
 
@@ -32,6 +33,7 @@ export function AppStack() {
         />
       </View>
       <ToastHost />
+      <WidgetPublisher />
     </BottomSheetModalProvider>
   );
 }

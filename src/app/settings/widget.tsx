@@ -1,0 +1,1 @@
+export { WidgetSettingsScreen as default } from '@/features/widget/screens/WidgetSettingsScreen';
