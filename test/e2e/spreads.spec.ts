@@ -90,5 +90,5 @@ test('a spread in use is deleted only together with its readings', async ({ app 
   await expect(app.getButton('New Spread')).toBeVisible();
   await app.pressButton('Back');
   await expect(app.getButton(/Spreads.*12 layouts/)).toBeVisible();
-  await expect(app.getButton(/Saved Readings.*(0|No) readings/)).toBeVisible();
+  await expect(app.getButton(/Saved Readings.*None yet/)).toBeVisible();
 });

@@ -9,7 +9,10 @@ const MIN_LABELLED_CARD_WIDTH = 42;
 const MAX_LABELLED_CARD_COUNT = 15;
 
 /** Fits a board with labels under its cards, unless they would crowd the cards out. */
-export function fitLabelledBoard(positions: SpreadPosition[], constraints: BoardConstraints) {
+export function fitLabelledBoard(
+  positions: Omit<SpreadPosition, 'prompt'>[],
+  constraints: BoardConstraints,
+) {
   const fitWithLabels = (labelLineCount: number) => ({
     labelLineCount,
     layout: fitBoardLayout(positions, {

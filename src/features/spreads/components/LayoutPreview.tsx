@@ -8,6 +8,7 @@ import { PositionLayer } from '@/components/cards/PositionLayer';
 import { TableSurface } from '@/components/common/TableSurface';
 import { BACK_SLOT } from '@/domain/entities/Deck';
 import type { Cell } from '@/domain/entities/Spread';
+import { getItemAt } from '@/domain/getItemAt';
 import { fitBoardLayout } from '@/domain/layout/fitBoardLayout';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useDefaultDeck } from '@/queries/decks';
@@ -33,7 +34,10 @@ export function LayoutPreview({ cells, labels }: LayoutPreviewProps) {
     maxCardWidth: MAX_CARD_WIDTH,
   };
   const { layout, labelLineCount } = labels
-    ? fitLabelledBoard(cells, constraints)
+    ? fitLabelledBoard(
+        cells.map((cell, index) => ({ ...cell, label: getItemAt(labels, index) })),
+        constraints,
+      )
     : { layout: fitBoardLayout(cells, constraints), labelLineCount: 0 };
   const badgeSize = Math.min(MAX_BADGE_SIZE, layout.cardWidth * 0.7);
 
