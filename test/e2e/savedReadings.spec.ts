@@ -13,8 +13,9 @@ test('the empty list offers a new reading', async ({ app }) => {
 
 test('sample readings can be searched and filtered', async ({ app, page }) => {
   const phoneViewport = page.viewportSize();
+  await app.open();
   await page.setViewportSize({ width: 1280, height: 900 });
-  await page.goto('/');
+  await page.reload();
   await app.pressButton('Add sample readings');
   await expect(page.frameLocator('iframe').getByText('10 readings')).toBeVisible();
   await page.setViewportSize(phoneViewport);

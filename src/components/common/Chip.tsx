@@ -28,7 +28,7 @@ export function Chip({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      className={`min-h-11 flex-row items-center gap-1 rounded-full border px-4 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
+      className={`min-h-11 flex-row items-center gap-1 rounded-full border pl-4 active:opacity-70 ${trailingIcon ? 'pr-3' : 'pr-4'} ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
     >
       <AppText
         variant="labelStrong"

@@ -138,6 +138,17 @@ test('deletes a reading after confirmation', async () => {
   expect(screen.getByText('1 reading')).toBeVisible();
 });
 
+test('keeps the client filter visible after that client’s last reading is deleted', async () => {
+  await renderList();
+  await pressButton('All clients');
+  await pressByRole('radio', 'Zoë');
+
+  await requestDeletion(/Is the flat right/);
+  await pressButton('Delete');
+
+  expect(screen.getByRole('button', { name: 'Zoë' })).toBeVisible();
+});
+
 test('keeps a reading when the deletion is cancelled', async () => {
   await renderList();
 

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { HorizontalScroller } from '@/components/common/HorizontalScroller';
 import { getClientKey } from '@/domain/readings/readingSearch';
 import type { ReadingFilter } from '@/domain/repositories/ReadingRepository';
@@ -16,15 +18,11 @@ interface FilterBarProps {
 export function FilterBar({ filter, onChange }: FilterBarProps) {
   const spreads = useSpreads();
   const decks = useDecks();
-  const { data: storedClientNames = [] } = useClientNames();
-  const { clientName: selectedName } = filter;
-  // The selected client remains an option after the last of their readings is deleted.
-  const clientNames = selectedName
-    ? [
-        selectedName,
-        ...storedClientNames.filter((name) => getClientKey(name) !== getClientKey(selectedName)),
-      ]
-    : storedClientNames;
+  const clientNames = useClientNames().data;
+  const clientOptions = useMemo(
+    () => createClientOptions(clientNames ?? [], filter.clientName),
+    [clientNames, filter.clientName],
+  );
 
   return (
     <HorizontalScroller>
@@ -42,15 +40,24 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
         selectedId={filter.deckId}
         onChange={(deckId) => onChange({ deckId })}
       />
-      {clientNames.length > 0 && (
+      {clientOptions.length > 0 && (
         <FilterChip
           title={savedReadingsStrings.clientFilter}
           unfilteredLabel={savedReadingsStrings.allClients}
-          options={clientNames.map((name) => ({ id: name, name }))}
-          selectedId={selectedName}
+          options={clientOptions}
+          selectedId={filter.clientName}
           onChange={(clientName) => onChange({ clientName })}
         />
       )}
     </HorizontalScroller>
   );
+}
+
+/** Sorts by name. `selectedName` remains an option after the client's last reading is deleted. */
+function createClientOptions(clientNames: string[], selectedName = '') {
+  const selectedKey = getClientKey(selectedName);
+  return [selectedName, ...clientNames.filter((name) => getClientKey(name) !== selectedKey)]
+    .filter(Boolean)
+    .sort(new Intl.Collator('en-GB').compare)
+    .map((name) => ({ id: name, name }));
 }

@@ -68,7 +68,8 @@ CREATE TABLE readings (
   spread_json TEXT NOT NULL
 ) STRICT;
 
-CREATE INDEX readings_by_status ON readings (status, created_at, id);
+-- Includes search_text, so that a search scans the index and reads only the matching rows.
+CREATE INDEX readings_by_status ON readings (status, created_at, id, search_text);
 CREATE INDEX readings_by_deck ON readings (deck_id, status, created_at, id);
 CREATE INDEX readings_by_spread ON readings (spread_id, status, created_at, id);
 CREATE INDEX readings_by_client ON readings (status, client_key, created_at, id, client_name);
