@@ -14,7 +14,8 @@ export default {
   darkMode: 'class',
   theme: {
     extend: {
-      colors,
+      // Tailwind's base styles give placeholders gray-400, which has too little contrast.
+      colors: { ...colors, gray: { 400: 'var(--color-muted)' } },
       maxWidth: { content: `${MAX_CONTENT_WIDTH}px` },
       fontFamily: {
         text: 'Figtree_400Regular',

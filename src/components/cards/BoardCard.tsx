@@ -44,16 +44,16 @@ export const BoardCard = memo(function BoardCard(props: BoardCardProps) {
     >
       <View style={{ opacity: emphasis === 'dimmed' ? 0.3 : 1 }}>
         <CardImage deck={deck} slot={cardNumber} width={width} hasShadow={!isSmall} />
-        {isSmall && !props.showsHouse && (
-          <NumberBadge
-            value={cardNumber}
-            size={Math.min(16, width * 0.34)}
-            variant="paper"
-            style={{ position: 'absolute', left: 1, top: 1 }}
-          />
-        )}
         {props.showsHouse && <HouseOverlay deck={deck} houseNumber={index + 1} cardWidth={width} />}
       </View>
+      {isSmall && !props.showsHouse && (
+        <NumberBadge
+          value={cardNumber}
+          size={Math.min(16, width * 0.34)}
+          variant={emphasis === 'dimmed' ? 'dimmed' : 'paper'}
+          style={{ position: 'absolute', left: 1, top: 1 }}
+        />
+      )}
       {emphasis === 'origin' && <CardOutline cardWidth={width} variant="origin" />}
       {emphasis === 'highlighted' && (
         <>

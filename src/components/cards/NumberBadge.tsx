@@ -1,6 +1,10 @@
 import { Text, View, type ViewStyle } from 'react-native';
 
-const COLOR_CLASSES = { highlight: 'bg-highlight', paper: 'bg-paper' };
+const COLOR_CLASSES = {
+  highlight: { badge: 'bg-highlight', text: 'text-ink' },
+  paper: { badge: 'bg-paper', text: 'text-ink' },
+  dimmed: { badge: 'bg-table-edge', text: 'text-on-table-muted' },
+};
 
 interface NumberBadgeProps {
   value: number;
@@ -13,12 +17,12 @@ export function NumberBadge({ value, size, variant, style }: NumberBadgeProps) {
   return (
     <View
       aria-hidden
-      className={`items-center justify-center rounded-full ${COLOR_CLASSES[variant]}`}
+      className={`items-center justify-center rounded-full ${COLOR_CLASSES[variant].badge}`}
       style={{ width: size, height: size, ...style }}
     >
       <Text
         allowFontScaling={false}
-        className="font-text-strong text-ink"
+        className={`font-text-strong ${COLOR_CLASSES[variant].text}`}
         style={{ fontSize: size * 0.62 }}
       >
         {value}
