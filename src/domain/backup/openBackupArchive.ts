@@ -15,8 +15,8 @@ import {
 import { parseBackupRecords, type BackupRecords } from './backupRecords';
 import { parseManifest, type Manifest } from './manifest';
 import { parseReadingPage } from './readingPage';
+import { createEntryReader } from './zip/createEntryReader';
 import { readZipDirectory } from './zip/readZipDirectory';
-import { readZipEntry } from './zip/readZipEntry';
 
 /** Pages and images are read, and verified, on demand. */
 export interface BackupArchive {
@@ -33,11 +33,12 @@ export async function openBackupArchive(file: RandomAccessFile): Promise<BackupA
   const entries = await readZipDirectory(file);
   const entriesByPath = new Map(entries.map((entry) => [entry.path, entry]));
   const rootPrefix = findRootPrefix([...entriesByPath.keys()]);
+  const readZipEntry = createEntryReader(file);
 
   async function readEntry(path: string) {
     const entry = entriesByPath.get(rootPrefix + path);
     if (!entry) throw new BackupError('corrupt', `Entry ${path} is missing.`);
-    return readZipEntry(file, entry);
+    return readZipEntry(entry);
   }
 
   const manifest = parseManifest(parseJson(await readEntry(MANIFEST_PATH), 'foreign'));

@@ -237,6 +237,17 @@ describe('restoring', () => {
     expect(services.imageStorage.files.size).toBe(0);
   });
 
+  test('choosing another file deletes the copy of the first', async () => {
+    const services = await renderApp(BACKUP_URL);
+    const firstDocument = await pickArchive(services, archive);
+    services.documentPicker.pickZipFile.mockResolvedValueOnce(createFakeDocument(archive, 'b.zip'));
+
+    await pressButton('Choose another file');
+
+    expect(screen.getByText('b.zip')).toBeVisible();
+    expect(firstDocument.release).toHaveBeenCalledTimes(1);
+  });
+
   test('closing the screen deletes the copy of the picked file', async () => {
     const pickedDocument = await pickArchive(await renderApp(BACKUP_URL), archive);
 

@@ -1,6 +1,7 @@
 import { AppText } from '@/components/common/AppText';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { TableSurface } from '@/components/common/TableSurface';
+import { TextButton } from '@/components/common/TextButton';
 import { ErrorBanner } from '@/components/common/WriteErrorBanner';
 import type { BackupArchive } from '@/domain/backup/openBackupArchive';
 import { backupStrings } from '@/strings/backup';
@@ -9,7 +10,13 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { summarizeBackup } from '../services/summarizeBackup';
 import { CountList } from './CountList';
 
-export function BackupSummary({ fileName, archive }: { fileName: string; archive: BackupArchive }) {
+export interface BackupSummaryProps {
+  fileName: string;
+  archive: BackupArchive;
+  onPickFile: () => void;
+}
+
+export function BackupSummary({ fileName, archive, onPickFile }: BackupSummaryProps) {
   const { rows, missingImageCount } = summarizeBackup(archive);
   const backupTime = backupStrings.backupTime(archive.manifest.createdAt);
   useAnnouncement(`${backupStrings.backupFrom} ${backupTime}`);
@@ -32,7 +39,10 @@ export function BackupSummary({ fileName, archive }: { fileName: string; archive
       {missingImageCount > 0 && (
         <ErrorBanner message={backupStrings.missingImages(missingImageCount)} />
       )}
-      <SectionTitle title={backupStrings.summaryTitle} />
+      <SectionTitle
+        title={backupStrings.summaryTitle}
+        trailing={<TextButton label={backupStrings.chooseAnotherFile} onPress={onPickFile} />}
+      />
       {rows.length > 0 ? (
         <CountList rows={rows} />
       ) : (

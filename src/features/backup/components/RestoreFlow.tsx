@@ -2,26 +2,23 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/WriteErrorBanner';
-import type { BackupArchive } from '@/domain/backup/openBackupArchive';
 import { backupStrings } from '@/strings/backup';
 import { commonStrings } from '@/strings/common';
 
 import { useRestoreTask } from '../hooks/useRestoreTask';
 import { describeRestoreError } from '../services/describeErrors';
 import { BackupFrame } from './BackupFrame';
-import { BackupSummary } from './BackupSummary';
+import { BackupSummary, type BackupSummaryProps } from './BackupSummary';
 import { RestoreOutcome } from './RestoreOutcome';
 import { TaskProgress } from './TaskProgress';
 
-interface RestoreFlowProps {
-  fileName: string;
-  archive: BackupArchive;
+interface RestoreFlowProps extends BackupSummaryProps {
   onCancel: () => void;
 }
 
 /** Takes a validated archive from its summary through the merge to the result. */
-export function RestoreFlow({ fileName, archive, onCancel }: RestoreFlowProps) {
-  const restore = useRestoreTask(archive);
+export function RestoreFlow({ onCancel, ...summaryProps }: RestoreFlowProps) {
+  const restore = useRestoreTask(summaryProps.archive);
 
   if (restore.result) return <RestoreOutcome result={restore.result} />;
   if (restore.isRunning) {
@@ -53,7 +50,7 @@ export function RestoreFlow({ fileName, archive, onCancel }: RestoreFlowProps) {
         </>
       }
     >
-      <BackupSummary fileName={fileName} archive={archive} />
+      <BackupSummary {...summaryProps} />
     </BackupFrame>
   );
 }

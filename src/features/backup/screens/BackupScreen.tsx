@@ -40,7 +40,15 @@ export function BackupScreen() {
       />
     );
   }
-  if (validation.result) return <RestoreFlow {...validation.result} onCancel={validation.reset} />;
+  if (validation.result) {
+    return (
+      <RestoreFlow
+        {...validation.result}
+        onPickFile={validation.start}
+        onCancel={validation.reset}
+      />
+    );
+  }
   return (
     <BackupOverview
       backupError={backup.error}

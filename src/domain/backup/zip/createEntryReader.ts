@@ -12,8 +12,26 @@ const LOCAL_HEADER_SIZE = 30;
 /** Deflate expands at most 1,032-fold, so one chunk unpacks to about 8 MB at most. */
 const INFLATE_CHUNK_SIZE = 8 * 1024;
 
-/** Unpacks `entry` and verifies its size and checksum. */
-export async function readZipEntry(file: RandomAccessFile, entry: ZipEntry): Promise<Uint8Array> {
+/**
+ * Returns a function that unpacks an entry. The checksum is the slowest part of a restore, and
+ * `file` is a private copy that does not change, so each entry is verified on its first read only.
+ */
+export function createEntryReader(file: RandomAccessFile) {
+  const verifiedEntries = new Set<ZipEntry>();
+  return async (entry: ZipEntry): Promise<Uint8Array> => {
+    const bytes = await unpackEntry(file, entry);
+    const isIntact =
+      bytes.length === entry.unpackedSize &&
+      (verifiedEntries.has(entry) || computeCrc32(bytes) === entry.crc);
+    if (!isIntact) {
+      throw new BackupError('corrupt', `Entry ${entry.path} does not match its size or CRC-32.`);
+    }
+    verifiedEntries.add(entry);
+    return bytes;
+  };
+}
+
+async function unpackEntry(file: RandomAccessFile, entry: ZipEntry): Promise<Uint8Array> {
   const { path, compressedSize, unpackedSize, localHeaderOffset } = entry;
   if (entry.isEncrypted) throw new BackupError('encrypted', `Entry ${path} is encrypted.`);
   assertWithinLimit(`Size of ${path}`, Math.max(compressedSize, unpackedSize), MAX_ENTRY_SIZE);
@@ -25,11 +43,7 @@ export async function readZipEntry(file: RandomAccessFile, entry: ZipEntry): Pro
   const { bytes: data } = await readRange(file, dataOffset, compressedSize);
 
   const isStored = entry.compressionMethod === COMPRESSION_METHODS.stored;
-  const bytes = isStored ? data : inflateEntry(data, entry);
-  if (bytes.length !== unpackedSize || computeCrc32(bytes) !== entry.crc) {
-    throw new BackupError('corrupt', `Entry ${path} does not match its size or CRC-32.`);
-  }
-  return bytes;
+  return isStored ? data : inflateEntry(data, entry);
 }
 
 /** Stops as soon as the output passes the declared size, which makes `bytes.set` throw. */
