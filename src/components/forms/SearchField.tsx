@@ -33,7 +33,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         placeholderTextColor={palette.muted}
         cursorColor={palette.primary}
-        className="min-h-12 min-w-0 flex-1 font-text text-[16px] text-foreground outline-none placeholder:text-muted"
+        className="min-h-12 min-w-0 flex-1 font-text text-[16px] text-foreground outline-none"
       />
       {value !== '' && (
         <Pressable
