@@ -1,5 +1,6 @@
 // Released backups depend on these values. docs/backup-format.md describes them.
-import type { CustomDeck, DeckImage } from '@/domain/entities/Deck';
+import { listImageFileNames } from '@/domain/decks/imageFiles';
+import type { CustomDeck } from '@/domain/entities/Deck';
 
 import { BackupError } from './BackupError';
 
@@ -33,13 +34,7 @@ export function assertReadingCount(readingCount: number): void {
   }
 }
 
-export function listDeckImages(decks: CustomDeck[]): DeckImage[] {
-  return decks.flatMap((deck) => Object.values(deck.imagesBySlot)).filter((image) => !!image);
-}
-
 /** Returns the names of the images and thumbnails that `decks` reference. */
 export function getReferencedFileNames(decks: CustomDeck[]): Set<string> {
-  return new Set(
-    listDeckImages(decks).flatMap((image) => [image.fileName, image.thumbnailFileName]),
-  );
+  return new Set(decks.flatMap(listImageFileNames));
 }

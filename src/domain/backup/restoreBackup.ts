@@ -1,3 +1,4 @@
+import { deleteImageFiles, runWithImageLock } from '@/domain/decks/imageFiles';
 import type { SavedPair } from '@/domain/entities/SavedPair';
 import type { Database, Repositories } from '@/domain/repositories/Database';
 import type { ImageStorage } from '@/domain/services/ImageStorage';
@@ -28,7 +29,14 @@ interface MergeContext {
 }
 
 /** Merges an archive from `validateBackup`. On failure, rows and files are left as they were. */
-export async function restoreBackup(
+export function restoreBackup(
+  archive: BackupArchive,
+  options: RestoreBackupOptions,
+): Promise<RestoreResult> {
+  return runWithImageLock(() => mergeArchive(archive, options));
+}
+
+async function mergeArchive(
   archive: BackupArchive,
   { database, imageStorage, random, onProgress }: RestoreBackupOptions,
 ): Promise<RestoreResult> {
@@ -36,10 +44,6 @@ export async function restoreBackup(
   const reportStep = createStepReporter(stepCount, onProgress);
   const images = await createImageRestorer({ archive, imageStorage, random, reportStep });
   const merger = createRecordMerger();
-
-  // A failed deletion is harmless: start-up deletes the files that no deck references.
-  const deleteFiles = (fileNames: string[]) =>
-    Promise.allSettled(fileNames.map((fileName) => imageStorage.deleteFile(fileName)));
 
   try {
     const replacedFileNames = await database.runInTransaction(async (repositories) => {
@@ -50,9 +54,9 @@ export async function restoreBackup(
       await mergeReadings(context, reportStep);
       return fileNames;
     });
-    await deleteFiles(replacedFileNames);
+    await deleteImageFiles(imageStorage, replacedFileNames);
   } catch (error) {
-    await deleteFiles(images.writtenFileNames);
+    await deleteImageFiles(imageStorage, images.writtenFileNames);
     throw error;
   }
   return { ...merger.counts, writtenFileCount: images.writtenFileNames.length };

@@ -1,12 +1,11 @@
-import { listDeckImages } from '@/domain/backup/backupFormat';
 import type { BackupArchive } from '@/domain/backup/openBackupArchive';
 import { backupStrings } from '@/strings/backup';
 
 import type { CountRow } from '../components/CountList';
 
 export function summarizeBackup({ manifest, records, imageFileNames }: BackupArchive) {
-  const images = listDeckImages(records.decks);
-  const imageCount = images.filter(({ fileName }) => imageFileNames.has(fileName)).length;
+  const images = records.decks.flatMap((deck) => Object.values(deck.imagesBySlot));
+  const imageCount = images.filter((image) => image && imageFileNames.has(image.fileName)).length;
   const rows: CountRow[] = [
     { icon: 'saved', title: backupStrings.readings, count: manifest.readingCount },
     { icon: 'decks', title: backupStrings.decks, count: records.decks.length },
