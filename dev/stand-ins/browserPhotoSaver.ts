@@ -1,7 +1,7 @@
 import { StorageFullError } from '@/domain/errors';
 import type { PhotoSaver } from '@/domain/services/PhotoSaver';
 
-import { isFaultEnabled } from '../faults';
+import { isFaultEnabled, setFaultEnabled } from '../faults';
 import { downloadExportFile } from './browserSharing';
 
 /** Downloads the image in place of adding it to a photo library. */
@@ -12,4 +12,6 @@ export const browserPhotoSaver: PhotoSaver = {
     downloadExportFile(uri);
     return 'saved';
   },
+  /** Acts as a user who allows access there. */
+  openSettings: async () => setFaultEnabled('photosDenied', false),
 };

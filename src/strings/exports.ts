@@ -24,7 +24,7 @@ export const exportStrings = {
   noSpaceForImage: 'Not enough space to save image',
   photosDeniedTitle: 'Photos access is off',
   photosDeniedMessage: 'You can still share the image, or allow access in your phone’s settings.',
-  openSettings: 'Open settings',
+  openSettings: 'Open Settings',
 };
 
 /** Printed in the PDF and the image. */

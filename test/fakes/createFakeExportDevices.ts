@@ -16,5 +16,5 @@ export function createFakePrinter() {
 }
 
 export function createFakePhotoSaver() {
-  return { saveImage: jest.fn(async (): Promise<'saved' | 'denied'> => 'saved') };
+  return { saveImage: jest.fn(async () => 'saved'), openSettings: jest.fn() };
 }

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { PhotoSaver } from '@/domain/services/PhotoSaver';
 
@@ -25,4 +25,5 @@ export const devicePhotoSaver: PhotoSaver = {
     }
     return 'saved';
   },
+  openSettings: () => Linking.openSettings(),
 };

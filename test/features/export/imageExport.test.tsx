@@ -147,6 +147,19 @@ describe('the preview', () => {
     expect(sharing.sharedFiles).toHaveLength(1);
   });
 
+  test('saves after access is allowed in the system settings', async () => {
+    const { photoSaver } = await openPreview();
+    photoSaver.saveImage.mockResolvedValueOnce('denied');
+    await pressButton('Save to Photos');
+
+    await pressButton('Open Settings');
+    await pressButton('Save to Photos');
+
+    expect(photoSaver.openSettings).toHaveBeenCalledTimes(1);
+    expect(screen.getByRole('button', { name: 'Saved to Photos' })).toBeOnTheScreen();
+    expect(screen.queryByText('Photos access is off')).toBeNull();
+  });
+
   test('names a full disk when saving to Photos', async () => {
     const { photoSaver } = await openPreview();
     photoSaver.saveImage.mockRejectedValue(new StorageFullError());

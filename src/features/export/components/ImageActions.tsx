@@ -1,39 +1,42 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Linking, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { TextButton } from '@/components/common/TextButton';
 import { ErrorBanner } from '@/components/common/WriteErrorBanner';
 import { StorageFullError } from '@/domain/errors';
+import type { SaveResult } from '@/domain/services/PhotoSaver';
+import { useSingleMutation } from '@/features/decks/hooks/useSingleMutation';
 import { useServices } from '@/services/useServices';
 import { showToast } from '@/state/toastStore';
 import { exportStrings } from '@/strings/exports';
 
-import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
-
 /** Share and Save to Photos. Both are disabled until the image has a `uri`. */
 export function ImageActions({ uri }: { uri: string | undefined }) {
   const { photoSaver, sharing } = useServices();
-  const share = useExclusiveMutation((fileUri: string) => sharing.shareFile(fileUri, 'image/png'));
-  const save = useExclusiveMutation((fileUri: string) => photoSaver.saveImage(fileUri));
-  const isSaved = save.data === 'saved';
+  const [saveResult, setSaveResult] = useState<SaveResult>();
+  const share = useSingleMutation((fileUri: string) => sharing.shareFile(fileUri, 'image/png'));
+  const save = useSingleMutation((fileUri: string) => photoSaver.saveImage(fileUri), reportSave);
+  const isSaved = saveResult === 'saved';
+
+  function reportSave(result: SaveResult) {
+    setSaveResult(result);
+    if (result === 'saved') showToast(exportStrings.savedToPhotos);
+  }
 
   function shareImage() {
-    if (uri) share.mutate(uri);
+    if (uri) share.run(uri);
   }
 
   function saveImage() {
-    if (!uri || isSaved) return;
-    save.mutate(uri, {
-      onSuccess: (result) => result === 'saved' && showToast(exportStrings.savedToPhotos),
-    });
+    if (uri && !isSaved) save.run(uri);
   }
 
   return (
     <>
-      {share.isError && <ErrorBanner message={exportStrings.shareFailed} onRetry={shareImage} />}
-      {save.isError && (
+      {share.error && <ErrorBanner message={exportStrings.shareFailed} onRetry={shareImage} />}
+      {save.error && (
         <ErrorBanner
           message={
             save.error instanceof StorageFullError
@@ -43,7 +46,7 @@ export function ImageActions({ uri }: { uri: string | undefined }) {
           onRetry={saveImage}
         />
       )}
-      {save.data === 'denied' && <PhotosDeniedNotice />}
+      {saveResult === 'denied' && <PhotosDeniedNotice onOpenSettings={photoSaver.openSettings} />}
       <View className="flex-row gap-2.5">
         <Button
           variant={isSaved ? 'tinted' : 'secondary'}
@@ -52,7 +55,7 @@ export function ImageActions({ uri }: { uri: string | undefined }) {
           disabled={!uri}
           isBusy={save.isPending}
           onPress={saveImage}
-          className="flex-[3]"
+          className="shrink grow"
         />
         <Button
           icon="share"
@@ -60,14 +63,14 @@ export function ImageActions({ uri }: { uri: string | undefined }) {
           disabled={!uri}
           isBusy={share.isPending}
           onPress={shareImage}
-          className="flex-[2]"
+          className="shrink grow"
         />
       </View>
     </>
   );
 }
 
-function PhotosDeniedNotice() {
+function PhotosDeniedNotice({ onOpenSettings }: { onOpenSettings: () => void }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(exportStrings.photosDeniedTitle), []);
   return (
     <View role="alert" className="items-start rounded-2xl bg-selected px-4 pt-3">
@@ -75,7 +78,7 @@ function PhotosDeniedNotice() {
       <AppText variant="label" tone="muted">
         {exportStrings.photosDeniedMessage}
       </AppText>
-      <TextButton label={exportStrings.openSettings} onPress={() => Linking.openSettings()} />
+      <TextButton label={exportStrings.openSettings} onPress={onOpenSettings} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { Deck } from '@/domain/entities/Deck';
 import type { ExportedReading } from '@/domain/export/ExportedReading';
 import { fitPdfPage } from '@/domain/export/fitPdfPage';
 import { getExportFileName } from '@/domain/export/getExportFileName';
+import { useSingleMutation } from '@/features/decks/hooks/useSingleMutation';
 import { useSettings } from '@/queries/settings';
 import { useServices } from '@/services/useServices';
 import { exportStrings } from '@/strings/exports';
@@ -10,7 +11,6 @@ import { buildPdfHtml } from '../services/buildPdfHtml';
 import { describeExportError } from '../services/describeExportError';
 import { writeExportFile } from '../services/writeExportFile';
 import { useBoardCapture } from './useBoardCapture';
-import { useExclusiveMutation } from './useExclusiveMutation';
 
 /** Makes the PDF and opens the share sheet, unless the caller has unmounted in between. */
 export function usePdfExport(reading: ExportedReading, deck: Deck, onShareSheetClosed: () => void) {
@@ -18,21 +18,24 @@ export function usePdfExport(reading: ExportedReading, deck: Deck, onShareSheetC
   const { paperSize } = useSettings();
   const { captureBoard, exportView } = useBoardCapture();
 
-  const creation = useExclusiveMutation(async () => {
+  async function createPdf() {
     const page = fitPdfPage(reading, paperSize);
     const scene = { deck, cards: reading.cards, canvas: page.image };
     const imageBase64 = await captureBoard(scene, 'jpg', (image) => image.readBase64());
     const bytes = await printer.printPdf(buildPdfHtml(reading, page, imageBase64), page);
     return writeExportFile(exportFiles, getExportFileName(reading, 'pdf'), bytes);
-  });
-  const share = useExclusiveMutation((uri: string) => sharing.shareFile(uri, 'application/pdf'));
+  }
+
+  const share = useSingleMutation(
+    (uri: string) => sharing.shareFile(uri, 'application/pdf'),
+    onShareSheetClosed,
+  );
+  const creation = useSingleMutation(createPdf, share.run);
 
   function exportPdf() {
     if (share.isPending) return;
     share.reset();
-    creation.mutate(undefined, {
-      onSuccess: (uri) => share.mutate(uri, { onSuccess: onShareSheetClosed }),
-    });
+    creation.run();
   }
 
   const errorMessage = creation.error
