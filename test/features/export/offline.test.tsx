@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { buildPickedPhoto, buildPickedPhotos } from '@test/factories/buildPickedPhoto';
+import { buildPickedPhotos } from '@test/factories/buildPickedPhoto';
 import { loadExportImages } from '@test/support/exportView';
 import { enterText, pressButton, pressByRole, renderApp, screen } from '@test/support/renderApp';
 
