@@ -65,6 +65,7 @@ export const importStrings = {
   progress: (photoNumber: number, photoCount: number) =>
     `Importing ${photoNumber} of ${photoCount}`,
   added: (imageCount: number) => `${formatCount(imageCount, 'image')} added`,
+  pickerFailed: 'Those photos didn’t open. If they are stored in the cloud, download them first.',
   failed: 'The import stopped early. Images already added are safe.',
   rejectedTitle: (imageCount: number) => `${formatCount(imageCount, 'image')} not added`,
   rejectedMessage: 'Tap a card in the deck to choose another image for it.',

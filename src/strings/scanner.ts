@@ -5,6 +5,7 @@ export const scannerStrings = {
   cameraView: (slotName: string) => `Camera view for ${slotName}`,
   frameHint: 'Lay the card inside the frame',
   cornerHint: 'Drag the corners to the edges of the card',
+  sidewaysHint: 'Rotate until the card stands upright',
   capture: 'Take photo',
   torch: 'Torch',
   skip: 'Skip',

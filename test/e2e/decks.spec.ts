@@ -103,6 +103,21 @@ test('imported cards can be swapped, rotated and cropped', async ({ app, page })
   expect(await getImageDifference(await readSlotImage(page, 2), invertedRider)).toBeLessThan(3);
 });
 
+test('a deck can be renamed', async ({ app, page }) => {
+  await openWithDeck(app, '/decks/deck-1');
+  await app.pressButton('More actions');
+  await app.pressButton('Rename');
+  await page.getByLabel('Deck name').fill('');
+  await app.pressButton('Save');
+  await expect(app.getText('Give your deck a name.')).toBeVisible();
+  await app.inspectScreen('deck-rename');
+
+  await page.getByLabel('Deck name').fill('Blue Owl');
+  await app.pressButton('Save');
+
+  await expect(page.getByRole('heading', { name: 'Blue Owl' })).toBeVisible();
+});
+
 test('a running import shows its progress and can be cancelled', async ({ app, page }) => {
   await openWithDeck(app, '/decks/deck-1');
   await page.waitForFunction(() => 'previewServices' in window);

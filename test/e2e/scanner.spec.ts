@@ -79,7 +79,7 @@ test('a tilted photograph becomes a straight card that is then dealt', async ({ 
   await page.goto('/new-reading');
   await chooseOption(page, 'Grandmother’s deck');
   await app.pressButton('Continue');
-  await app.pressButton('Deal');
+  await app.pressButton('Deal with fixed seed');
   const dealtImage = app.getButton(/^Position 1, Book/).locator('img[src^="blob:"]');
   await expect.poll(() => dealtImage.evaluate((element) => element.naturalWidth)).toBe(width);
 });

@@ -65,6 +65,12 @@ export function getOutlineProblem({ corners }: CardOutline): OutlineProblem | nu
   return Math.min(...getSideLengths(corners)) < MIN_SIDE_LENGTH ? 'tooSmall' : null;
 }
 
+/** Returns true for an outline that is wider than tall, which straightening would distort. */
+export function isOutlineSideways({ corners }: CardOutline): boolean {
+  const [top, right, bottom, left] = getSideLengths(corners);
+  return top + bottom > left + right;
+}
+
 export function straightenCard(imaging: Imaging, outline: CardOutline): Promise<RenderedImage> {
   if (outline.quarterTurnCount !== 0) return straightenCard(imaging, rotatePhoto(outline));
   return imaging.renderImage(outline.photo, outline.corners, getStraightenedSize(outline.corners));

@@ -7,8 +7,8 @@ import type { DeckServices } from './DeckServices';
 let lastLockHolder: Promise<unknown> = Promise.resolve();
 
 /**
- * Runs `task` after all earlier ones. Code that writes image files holds this lock until it has
- * committed their rows, so that `deleteOrphanedImages` never sees a file before its row.
+ * Runs `task` after all earlier ones. Code that writes image files outside a transaction holds this
+ * lock until it has committed their rows, so that `deleteOrphanedImages` never sees them first.
  */
 export function runWithImageLock<Result>(task: () => Promise<Result>): Promise<Result> {
   const result = lastLockHolder.then(task);
@@ -32,11 +32,13 @@ export function deleteOrphanedImages({ database, imageStorage }: DeckServices): 
   return runWithImageLock(async () => {
     const storedFileNames = await imageStorage.listFileNames();
     if (storedFileNames.length === 0) return;
-    const storedDecks = await database.runQuery(({ decks }) => decks.list());
-    const referencedFileNames = new Set(storedDecks.flatMap(listImageFileNames));
-    await deleteImageFiles(
-      imageStorage,
-      storedFileNames.filter((fileName) => !referencedFileNames.has(fileName)),
-    );
+    // A restore writes its files inside a transaction, which cannot overlap this operation.
+    await database.runQuery(async ({ decks }) => {
+      const referencedFileNames = new Set((await decks.list()).flatMap(listImageFileNames));
+      await deleteImageFiles(
+        imageStorage,
+        storedFileNames.filter((fileName) => !referencedFileNames.has(fileName)),
+      );
+    });
   });
 }

@@ -37,8 +37,13 @@ export async function readSlotImage(page: Page, slot: number) {
 /** Returns the mean difference of the colour channels, from 0 to 255, at 50 × 70 px. */
 export async function getImageDifference(left: Buffer | string, right: Buffer | string) {
   const [leftPixels, rightPixels] = await Promise.all(
-    [left, right].map((image) =>
-      sharp(image).removeAlpha().resize(50, 70, { fit: 'fill' }).raw().toBuffer(),
+    // Converting to PNG first avoids the decoders' own scaling, which differs by format.
+    [left, right].map(async (image) =>
+      sharp(await sharp(image).png().toBuffer())
+        .removeAlpha()
+        .resize(50, 70, { fit: 'fill' })
+        .raw()
+        .toBuffer(),
     ),
   );
   const sum = leftPixels.reduce(

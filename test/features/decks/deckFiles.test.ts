@@ -2,6 +2,7 @@ import { deleteDeck } from '@/domain/decks/deckRecords';
 import { deleteOrphanedImages } from '@/domain/decks/imageFiles';
 import { clearSlot, storeSlotImage } from '@/domain/decks/slotImages';
 import { StorageFullError } from '@/domain/errors';
+import { buildCustomDeck } from '@test/factories/buildCustomDeck';
 import { buildReading } from '@test/factories/buildReading';
 import { createServicesWithDeck, listFilledSlots, readSlotFile } from '@test/support/deckFixtures';
 
@@ -80,6 +81,21 @@ test('deletes no orphan after a failed read', async () => {
   await expect(deleteOrphanedImages(services)).rejects.toThrow('disk I/O error');
 
   expect(await services.imageStorage.listFileNames()).toEqual(ORIGINAL_FILE_NAMES);
+});
+
+test('keeps the files of a restore whose transaction is under way', async () => {
+  const services = await createServicesWithDeck(0);
+  let cleanup;
+
+  await services.database.runInTransaction(async ({ decks }) => {
+    await services.imageStorage.writeFile('deck-1-1.jpg', Buffer.from('restored'));
+    cleanup = deleteOrphanedImages(services);
+    await new Promise(setImmediate);
+    await decks.save(buildCustomDeck({ cardCount: 1 }));
+  });
+  await cleanup;
+
+  expect(await readSlotFile(services, 1)).toBe('restored');
 });
 
 test('keeps the files of a write that is under way while orphans are deleted', async () => {

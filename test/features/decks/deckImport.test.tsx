@@ -106,6 +106,16 @@ test('stops after the current photo when cancelled, and deletes the temporary fi
   expect([...services.temporaryPhotos.uris]).toEqual([]);
 });
 
+test('ignores a tap on a slot while an import runs', async () => {
+  const services = await renderEditor(1, buildPickedPhotos(1));
+  pauseImportAt(services, '1.jpg');
+  await pressButton('Import');
+
+  await pressButton('Rider');
+
+  expect(screen.queryByRole('button', { name: 'Swap' })).toBeNull();
+});
+
 test('keeps 19 cards when the app is killed at card 20', async () => {
   const services = await renderEditor(0, buildPickedPhotos(36));
   pauseImportAt(services, '20.jpg');
@@ -127,6 +137,15 @@ test('keeps the previous image and names the cause when the disk is full', async
 
   expect(screen.getByText('Not enough space to save image')).toBeVisible();
   expect(await readSlotFile(services, 1)).toBe('deck-1-1.jpg');
+});
+
+test('says what to do when the picker cannot deliver the photos', async () => {
+  const { photoPicker } = await renderEditor(0);
+  photoPicker.pickPhotos.mockRejectedValueOnce(new Error('Cannot load representation'));
+
+  await pressButton('Import');
+
+  expect(screen.getByText(/^Those photos didn’t open/)).toBeVisible();
 });
 
 test('opens one picker on a double tap', async () => {

@@ -160,6 +160,15 @@ test('moves a corner with buttons', async () => {
   expect(imaging.renderImage.mock.calls[0][1][1]).toEqual({ x: 900, y: 242 });
 });
 
+test('asks for another rotation while the card lies sideways', async () => {
+  await renderScanner(0);
+  await pressButton('Take photo');
+
+  await pressButton('Rotate');
+
+  expect(screen.getByText('Rotate until the card stands upright')).toBeVisible();
+});
+
 test('keeps the photo for a retry when the disk is full', async () => {
   const services = await renderScanner(0);
   services.imageStorage.writeError = new StorageFullError();

@@ -9,6 +9,7 @@ import { WriteErrorBanner } from '@/components/common/WriteErrorBanner';
 import { ROUTES } from '@/constants/routes';
 import { listEmptySlots } from '@/domain/decks/slots';
 import type { CustomDeck } from '@/domain/entities/Deck';
+import { useServices } from '@/services/useServices';
 import {
   dismissFinishedImport,
   isImportRunning,
@@ -33,6 +34,7 @@ import { SlotSheet, type SlotAction } from './SlotSheet';
 
 export function DeckEditor({ deck }: { deck: CustomDeck }) {
   const router = useRouter();
+  const { haptics } = useServices();
   const startImport = useDeckImporter();
   const deckImport = useDeckImportStore((state) => state.importsByDeckId[deck.id]);
   const { runWithRights, rightsSheet } = useRightsGate();
@@ -47,6 +49,12 @@ export function DeckEditor({ deck }: { deck: CustomDeck }) {
   function openScanner(route: string) {
     dismissFinishedImport(deck.id);
     runWithRights(() => router.navigate(route));
+  }
+
+  function selectSlot(slot: number) {
+    if (isImportRunning(deckImport)) haptics.play('ignoredTap');
+    else if (swap.sourceSlot === null) setOpenSlot(slot);
+    else swap.finish(slot);
   }
 
   function runSlotAction(action: SlotAction, slot: number) {
@@ -80,19 +88,16 @@ export function DeckEditor({ deck }: { deck: CustomDeck }) {
         <>
           <ImageErrorBanner
             error={deckImport?.error ?? null}
-            fallbackMessage={importStrings.failed}
+            fallbackMessage={
+              deckImport?.photoCount ? importStrings.failed : importStrings.pickerFailed
+            }
           />
           <WriteErrorBanner error={swap.error} onRetry={swap.retry} />
           {renderActions()}
         </>
       }
     >
-      <SlotGrid
-        deck={deck}
-        selectedSlot={swap.sourceSlot}
-        disabled={isImportRunning(deckImport)}
-        onPressSlot={swap.sourceSlot === null ? setOpenSlot : swap.finish}
-      />
+      <SlotGrid deck={deck} selectedSlot={swap.sourceSlot} onPressSlot={selectSlot} />
       {openSlot !== null && (
         <SlotSheet
           deck={deck}

@@ -16,12 +16,11 @@ const PREFERRED_CARD_WIDTH = 80;
 interface SlotGridProps {
   deck: Deck;
   selectedSlot?: number | null;
-  disabled?: boolean;
   onPressSlot: (slot: number) => void;
 }
 
 /** The 36 cards and the card back. */
-export function SlotGrid({ deck, selectedSlot, disabled, onPressSlot }: SlotGridProps) {
+export function SlotGrid({ deck, selectedSlot, onPressSlot }: SlotGridProps) {
   const gridWidth = useContentWidth() + COLUMN_GAP;
   const textScale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   const columnCount = Math.round(gridWidth / (PREFERRED_CARD_WIDTH * textScale + COLUMN_GAP));
@@ -37,7 +36,6 @@ export function SlotGrid({ deck, selectedSlot, disabled, onPressSlot }: SlotGrid
             key={slot}
             role="button"
             aria-label={isSlotFilled(deck, slot) ? name : slotStrings.empty(name)}
-            disabled={disabled}
             onPress={() => onPressSlot(slot)}
             className="gap-1 active:opacity-60"
             style={{ width: cardWidth }}

@@ -20,6 +20,7 @@ export function FittedFrame({ aspectRatio, inset = 0, children }: FittedFramePro
 
   return (
     <View
+      collapsable={false}
       className="absolute inset-0 items-center justify-center"
       style={{ opacity: measuredSize ? 1 : 0 }}
       onLayout={({ nativeEvent }) => setMeasuredSize(nativeEvent.layout)}

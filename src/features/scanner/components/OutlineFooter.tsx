@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/WriteErrorBanner';
-import { getOutlineProblem } from '@/domain/decks/cardOutline';
+import { getOutlineProblem, isOutlineSideways } from '@/domain/decks/cardOutline';
 import { ImageErrorBanner } from '@/features/decks/components/ImageErrorBanner';
 import { scannerStrings } from '@/strings/scanner';
 
@@ -46,8 +46,9 @@ export function OutlineFooter({ draft, cancelLabel, confirmLabel, onCancel }: Ou
   );
 }
 
-export function getOutlineHint({ nudgedCornerIndex }: OutlineDraft): string {
-  return nudgedCornerIndex === null
-    ? scannerStrings.cornerHint
-    : scannerStrings.movingCorner(nudgedCornerIndex);
+export function getOutlineHint({ outline, nudgedCornerIndex }: OutlineDraft): string {
+  if (nudgedCornerIndex !== null) return scannerStrings.movingCorner(nudgedCornerIndex);
+  return outline && isOutlineSideways(outline)
+    ? scannerStrings.sidewaysHint
+    : scannerStrings.cornerHint;
 }

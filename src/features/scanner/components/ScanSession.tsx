@@ -84,7 +84,7 @@ export function ScanSession(props: ScanSessionProps) {
   return (
     <Screen header={<Header title={getSlotTitle(slot)} subtitle={hint} />} footer={footer}>
       <View className="flex-1">
-        <View aria-hidden={outline !== null} className="flex-1">
+        <View aria-hidden={outline !== null} collapsable={false} className="flex-1">
           <Viewfinder
             ref={cameraRef}
             label={scannerStrings.cameraView(getSlotName(slot))}
