@@ -22,7 +22,9 @@
 .preview aside {
   display: grid;
   gap: 10px;
-  width: 280px;
+  max-height: calc(100vh - 48px);
+  overflow-y: auto;
+  grid-template-columns: 280px;
 }
 
 .preview h1 {

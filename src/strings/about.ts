@@ -19,8 +19,6 @@ export const aboutStrings = {
   sharingTitle: 'Shared only by you',
   sharing: 'An export or a backup file goes only where you send it.',
   rights: 'Image rights',
-  rightsReminder:
-    'Most published decks are protected by copyright. Scan or import only images that you made, or that you have permission to use.',
   credits: 'Credits and licences',
   creditList: [
     { licenseId: 'fraunces', name: 'Fraunces', use: 'Headings · Open Font License' },

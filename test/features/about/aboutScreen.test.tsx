@@ -23,7 +23,7 @@ test('says what this platform’s own backup includes', async () => {
 test('reminds the reader about image rights', async () => {
   await renderApp('/settings/about');
 
-  expect(screen.getByText(/that you have permission to use/)).toBeVisible();
+  expect(screen.getByText(/copyright and intellectual property permissions/)).toBeVisible();
 });
 
 test('opens the licence text of a credit', async () => {

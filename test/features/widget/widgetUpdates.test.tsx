@@ -119,6 +119,18 @@ test('falls back to Heirloom and says why when the widget deck is incomplete', a
   expect(screen.getByText(/Grandmother’s deck is missing some cards/)).toBeVisible();
 });
 
+test('leaves nothing of a deleted deck in shared storage', async () => {
+  const { widgetHost } = await renderAppWith(CUSTOM_WIDGET_DECK, '/decks');
+  await waitForWidgetUpdate();
+
+  await pressButton('Actions for Grandmother’s deck');
+  await pressButton('Delete deck');
+  await pressButton('Delete');
+
+  expect(listSharedDeckIds(widgetHost)).toEqual(['heirloom']);
+  expect(JSON.stringify(widgetHost.snapshot)).not.toContain('deck-1');
+});
+
 test('leaves nothing of a custom deck in shared storage after a reset', async () => {
   const { widgetHost } = await renderAppWith(CUSTOM_WIDGET_DECK, '/settings/reset');
   await waitForWidgetUpdate();

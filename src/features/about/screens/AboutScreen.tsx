@@ -14,6 +14,7 @@ import { ROUTES } from '@/constants/routes';
 import { FALLBACK_DECK } from '@/content/decks';
 import { aboutStrings } from '@/strings/about';
 import { commonStrings } from '@/strings/common';
+import { rightsStrings } from '@/strings/decks';
 
 import { PrivacyFacts } from '../components/PrivacyFacts';
 
@@ -45,7 +46,7 @@ export function AboutScreen() {
       <Callout title={aboutStrings.reflectionTitle} text={aboutStrings.reflection} />
 
       <SectionTitle title={aboutStrings.rights} />
-      <AppText tone="muted">{aboutStrings.rightsReminder}</AppText>
+      <AppText tone="muted">{rightsStrings.message}</AppText>
 
       <SectionTitle title={aboutStrings.credits} />
       <RowGroup>
