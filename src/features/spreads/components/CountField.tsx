@@ -32,10 +32,11 @@ export function CountField({ name }: { name: CountFieldName }) {
 
   return (
     <View className="gap-1 py-2">
-      <View className="flex-row items-center gap-2">
-        <AppText variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="grow">
           {label}
         </AppText>
+<View className="flex-row gap-2">
         <IconButton
           icon="subtract"
           label={wizardStrings.decrease(label)}
@@ -61,7 +62,7 @@ export function CountField({ name }: { name: CountFieldName }) {
           disabled={count >= maximum}
           onPress={() => onChange(String(count + 1))}
         />
-      </View>
+</View></View>
       <FieldError message={error?.message} />
     </View>
   );
