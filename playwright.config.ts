@@ -1,13 +1,10 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './tools/findChromium';
 
 const PORT = 4173;
 /** The address of a preview that is already running. Without it, a production preview is built. */
 const previewUrl = process.env.PREVIEW_URL;
-const chromiumPath =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -21,7 +18,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [{ name: 'e2e' }, { name: 'screenshots', use: { deviceScaleFactor: 2 } }],
   webServer: previewUrl
