@@ -1,7 +1,5 @@
 import type {
   ClipOp,
-  FilterMode,
-  ImageFormat,
   MipmapMode,
   Skia,
   SkCanvas,
@@ -13,6 +11,7 @@ import { Asset } from 'expo-asset';
 import { FALLBACK_DECK, getBundledImage } from '@/content/decks';
 import { computeUnitSquareProjection } from '@/domain/scanner/homography';
 import type { Quadrilateral } from '@/domain/scanner/types';
+import { JPEG_FORMAT, LINEAR_FILTER } from '@/infrastructure/imaging/skiaEnums';
 import { CARD_RADIUS_RATIO } from '@/theme/metrics';
 
 import { readFile } from './browserImaging';
@@ -20,8 +19,6 @@ import { loadCanvasKit } from './loadCanvasKit';
 
 // Importing the enum values would evaluate the package before CanvasKit has loaded.
 const INTERSECT_CLIP: ClipOp.Intersect = 1;
-const JPEG_FORMAT: ImageFormat.JPEG = 3;
-const LINEAR_FILTER: FilterMode.Linear = 1;
 const NO_MIPMAP: MipmapMode.None = 0;
 const REPEAT_TILES: TileMode.Repeat = 1;
 

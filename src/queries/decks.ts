@@ -1,11 +1,10 @@
-import { queryOptions, useQuery, useSuspenseQuery } from '@tanstack/react-query';
+import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
 
 import { BUILT_IN_DECKS, FALLBACK_DECK, getUsableDeck } from '@/content/decks';
 import type { Deck } from '@/domain/entities/Deck';
 import type { Database } from '@/domain/repositories/Database';
 import { useServices } from '@/services/useServices';
 
-import { READING_LISTS_KEY } from './readingLists';
 import { useSettings } from './settings';
 
 export const DECKS_KEY = ['decks'];
@@ -32,14 +31,4 @@ export function useReadingDeck(deckId: string): Deck {
 
 export function useDefaultDeck(): Deck {
   return getUsableDeck(useDecks(), useSettings().defaultDeckId);
-}
-
-/** Counts the saved readings and drafts that use the deck, afresh for each sheet that asks. */
-export function useDeckReadingCount(deckId: string) {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: [...READING_LISTS_KEY, 'deckCount', deckId],
-    queryFn: () => database.runQuery(({ readings }) => readings.countDependents({ deckId })),
-    gcTime: 0,
-  });
 }

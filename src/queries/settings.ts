@@ -4,7 +4,7 @@ import type { AppSettings } from '@/domain/entities/AppSettings';
 import type { Database } from '@/domain/repositories/Database';
 import { useServices } from '@/services/useServices';
 
-export const SETTINGS_KEY = ['settings'];
+const SETTINGS_KEY = ['settings'];
 
 export function getSettingsQuery(database: Database) {
   return queryOptions({

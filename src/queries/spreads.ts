@@ -7,7 +7,7 @@ import { useServices } from '@/services/useServices';
 
 import { reloadAllQueries } from './queryClient';
 
-export const SPREADS_KEY = ['spreads'];
+const SPREADS_KEY = ['spreads'];
 
 export function getSpreadsQuery(database: Database) {
   return queryOptions({

@@ -8,6 +8,7 @@ export const commonStrings = {
   delete: 'Delete',
   discard: 'Discard',
   done: 'Done',
+  keepEditing: 'Keep editing',
   loading: 'Loading',
   more: 'More actions',
   newReading: 'New Reading',

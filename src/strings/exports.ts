@@ -52,5 +52,4 @@ export const exportSettingsStrings = {
     'A PDF is always one page. With long notes the page grows taller, so nothing is cut.',
   discardTitle: 'Discard your changes?',
   discardMessage: 'Your exports will keep their earlier settings.',
-  keepEditing: 'Keep editing',
 };

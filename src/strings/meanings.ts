@@ -42,6 +42,5 @@ export const cardNoteStrings = {
   textPlaceholder: 'What has this card meant in your readings?',
   leaveTitle: 'Your latest changes aren’t saved',
   leaveMessage: 'If you leave now, this card keeps the last version that was saved.',
-  keepEditing: 'Keep editing',
   leaveAnyway: 'Leave anyway',
 };

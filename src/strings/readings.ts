@@ -19,7 +19,6 @@ export const setupStrings = {
   },
   leaveTitle: 'Leave this reading?',
   leaveMessage: 'No cards have been drawn yet, so what you typed won’t be kept.',
-  keepEditing: 'Keep editing',
 };
 
 export const significatorStrings = {

@@ -88,5 +88,4 @@ export const wizardStrings = {
   saved: 'Spread saved',
   leaveTitle: 'Leave without saving?',
   leaveMessage: 'Your changes to this spread won’t be kept.',
-  keepEditing: 'Keep editing',
 };

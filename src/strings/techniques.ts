@@ -30,7 +30,7 @@ export const techniqueStrings: Record<TechniqueId, TechniqueText> = {
   mirroring: {
     name: 'Mirroring',
     explanation: 'The card opposite shows the other side of the matter.',
-    getTitle: (cardName) => `${cardName} and its mirror`,
+    getTitle: (cardName) => `The mirror of ${cardName}`,
     getEmptyText: (cardName) => `${cardName} has no mirror in this direction.`,
     optionLabels: { opposite: 'Opposite', row: 'Row', column: 'Column' },
   },

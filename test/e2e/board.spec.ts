@@ -32,7 +32,7 @@ test('a tableau can be worked through with techniques', async ({ app, page }) =>
 
   for (const [technique, title] of [
     ['Knighting', /^Woman knights to/],
-    ['Mirroring', 'Woman and its mirror'],
+    ['Mirroring', 'The mirror of Woman'],
     ['Houses', 'Cards in their houses'],
     ['Significator', 'Around Woman'],
     ['Row and column', 'The lines through Woman'],

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { StorageFullError } from '@/domain/errors';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { commonStrings } from '@/strings/common';
 import { errorStrings } from '@/strings/errors';
 
@@ -27,7 +27,7 @@ export function WriteErrorBanner({ error, onRetry }: WriteErrorBannerProps) {
 }
 
 export function ErrorBanner({ message, onRetry }: { message: string; onRetry?: () => void }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View
       role="alert"

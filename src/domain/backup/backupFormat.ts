@@ -11,7 +11,7 @@ export const MANIFEST_PATH = 'manifest.json';
 export const RECORDS_PATH = 'records.json';
 
 export const READINGS_PER_PAGE = 200;
-export const MAX_READING_COUNT = 100_000;
+const MAX_READING_COUNT = 100_000;
 
 export function getImagePath(fileName: string): string {
   return `images/${fileName}`;

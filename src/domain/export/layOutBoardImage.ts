@@ -5,7 +5,7 @@ import type { ExportCanvas } from './ExportCanvas';
 import type { ExportedCard } from './ExportedReading';
 import { measureTextHeight, type TextStyle } from './measureText';
 
-export const IMAGE_SCALES: Record<AppSettings['exportQuality'], number> = { normal: 2, high: 3 };
+const IMAGE_SCALES: Record<AppSettings['exportQuality'], number> = { normal: 2, high: 3 };
 
 export const IMAGE_TEXT_STYLES = {
   title: { face: 'heading', fontSize: 32, lineHeight: 42 },

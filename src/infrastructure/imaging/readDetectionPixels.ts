@@ -1,20 +1,9 @@
-import type {
-  AlphaType,
-  ColorType,
-  FilterMode,
-  MipmapMode,
-  Skia,
-  SkImage,
-} from '@shopify/react-native-skia';
+import type { Skia, SkImage } from '@shopify/react-native-skia';
 
 import { DETECTION_LONG_EDGE } from '@/domain/scanner/detectCardCorners';
 import type { RgbaImage } from '@/domain/scanner/types';
 
-// Importing the enum values would load the native module; their types verify these literals.
-const LINEAR_FILTER: FilterMode.Linear = 1;
-const LINEAR_MIPMAP: MipmapMode.Linear = 2;
-const RGBA_8888: ColorType.RGBA_8888 = 4;
-const PREMULTIPLIED_ALPHA: AlphaType.Premul = 2;
+import { LINEAR_FILTER, LINEAR_MIPMAP, PREMULTIPLIED_ALPHA, RGBA_8888 } from './skiaEnums';
 
 /** Scales `image` to the detector's input size and returns its pixels. The caller owns `image`. */
 export function readDetectionPixels(skia: typeof Skia, image: SkImage): RgbaImage {

@@ -1,20 +1,12 @@
-import type {
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  Skia,
-  SkImage,
-} from '@shopify/react-native-skia';
+import type { Skia, SkImage } from '@shopify/react-native-skia';
 
 import { getCoverCorners } from '@/domain/decks/imageFrames';
 import { computeHomography } from '@/domain/scanner/homography';
 import type { Quadrilateral, Size } from '@/domain/scanner/types';
 import type { RenderedImage } from '@/domain/services/Imaging';
 
-// Importing the enum values would load the native module; their types verify these literals.
-const LINEAR_FILTER: FilterMode.Linear = 1;
-const LINEAR_MIPMAP: MipmapMode.Linear = 2;
-const JPEG_FORMAT: ImageFormat.JPEG = 3;
+import { JPEG_FORMAT, LINEAR_FILTER, LINEAR_MIPMAP } from './skiaEnums';
+
 /** Skia's quality scale runs from 0 to 100. */
 const JPEG_QUALITY = 85;
 const THUMBNAIL_SIZE = { width: 240, height: 336 };

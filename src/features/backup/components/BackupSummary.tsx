@@ -4,9 +4,9 @@ import { TableSurface } from '@/components/common/TableSurface';
 import { TextButton } from '@/components/common/TextButton';
 import { ErrorBanner } from '@/components/common/WriteErrorBanner';
 import type { BackupArchive } from '@/domain/backup/openBackupArchive';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { backupStrings } from '@/strings/backup';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { summarizeBackup } from '../services/summarizeBackup';
 import { CountList } from './CountList';
 

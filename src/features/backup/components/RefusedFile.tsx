@@ -1,10 +1,10 @@
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { StateCard } from '@/components/common/StateCard';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { backupStrings } from '@/strings/backup';
 import { commonStrings } from '@/strings/common';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { describeValidationError } from '../services/describeErrors';
 import { BackupFrame } from './BackupFrame';
 

@@ -4,10 +4,10 @@ import { Button } from '@/components/common/Button';
 import { StateCard } from '@/components/common/StateCard';
 import { ROUTES } from '@/constants/routes';
 import type { RestoreResult } from '@/domain/backup/restoreBackup';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { backupStrings } from '@/strings/backup';
 import { commonStrings } from '@/strings/common';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { BackupFrame } from './BackupFrame';
 import { BackupIllustration } from './BackupIllustration';
 import { CountList, type CountRow } from './CountList';

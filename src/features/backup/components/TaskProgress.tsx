@@ -3,10 +3,10 @@ import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { StateCard } from '@/components/common/StateCard';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { backupStrings } from '@/strings/backup';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { BackupFrame } from './BackupFrame';
 import { BackupIllustration } from './BackupIllustration';
 

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { WriteErrorBanner } from '@/components/common/WriteErrorBanner';
 import { ROUTES } from '@/constants/routes';
 import { isDeckComplete, type Deck } from '@/domain/entities/Deck';
-import { useDeckReadingCount } from '@/queries/decks';
+import { useDependentReadingCount } from '@/queries/readingLists';
 import { deckDeletionStrings, deckStrings } from '@/strings/decks';
 
 import { useDefaultDeckChoice } from '../hooks/useDefaultDeckChoice';
@@ -26,7 +26,7 @@ export function DeckMenuSheet({ deck, hasOpenAction, onDeleted, onClose }: DeckM
   const router = useRouter();
   const [step, setStep] = useState<'menu' | 'delete' | 'move'>('menu');
   const { isDefault, makeDefault, error } = useDefaultDeckChoice(deck, onClose);
-  const readingCountQuery = useDeckReadingCount(deck.id);
+  const readingCountQuery = useDependentReadingCount({ deckId: deck.id });
   const readingCount = readingCountQuery.data ?? 0;
   const isComplete = isDeckComplete(deck);
 

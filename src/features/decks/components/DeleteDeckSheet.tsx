@@ -7,13 +7,12 @@ import { Sheet } from '@/components/common/Sheet';
 import { WriteErrorBanner } from '@/components/common/WriteErrorBanner';
 import { deleteDeck } from '@/domain/decks/deckRecords';
 import type { Deck } from '@/domain/entities/Deck';
+import { useSingleMutation } from '@/hooks/useSingleMutation';
 import { reloadAllQueries } from '@/queries/queryClient';
 import { useServices } from '@/services/useServices';
 import { showToast } from '@/state/toastStore';
 import { commonStrings } from '@/strings/common';
 import { deckDeletionStrings as strings } from '@/strings/decks';
-
-import { useSingleMutation } from '../hooks/useSingleMutation';
 
 interface DeleteDeckSheetProps {
   deck: Deck;

@@ -6,12 +6,11 @@ import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { WriteErrorBanner } from '@/components/common/WriteErrorBanner';
 import { FALLBACK_DECK_ID } from '@/domain/entities/Deck';
+import { useSingleMutation } from '@/hooks/useSingleMutation';
 import { reloadAllQueries } from '@/queries/queryClient';
 import { useServices } from '@/services/useServices';
 import { showToast } from '@/state/toastStore';
 import { deckDeletionStrings as strings } from '@/strings/decks';
-
-import { useSingleMutation } from '../hooks/useSingleMutation';
 
 interface MoveReadingsSheetProps {
   deckId: string;

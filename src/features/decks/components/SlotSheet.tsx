@@ -12,7 +12,7 @@ import type { CustomDeck, DeckImage } from '@/domain/entities/Deck';
 import { useServices } from '@/services/useServices';
 import { slotStrings } from '@/strings/decks';
 
-import { useDeckMutation } from '../hooks/useSingleMutation';
+import { useDeckMutation } from '../hooks/useDeckMutation';
 import { getSlotName, getSlotTitle } from '../services/slotNames';
 import { ImageErrorBanner } from './ImageErrorBanner';
 import { SlotViewer } from './SlotViewer';

@@ -6,7 +6,7 @@ import { showToast } from '@/state/toastStore';
 import { slotStrings } from '@/strings/decks';
 
 import { getSlotName } from '../services/slotNames';
-import { useDeckMutation } from './useSingleMutation';
+import { useDeckMutation } from './useDeckMutation';
 
 /** A swap takes two steps: `start` with one slot, then `finish` with the other. */
 export function useSlotSwap(deckId: string) {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CardFan } from '@/components/cards/CardFan';
 import { AppText } from '@/components/common/AppText';
+import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { Header } from '@/components/common/Header';
 import { ListRow } from '@/components/common/ListRow';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
@@ -18,11 +19,10 @@ import { useServices } from '@/services/useServices';
 import { deckStrings } from '@/strings/decks';
 
 import { DeckNameField, useDeckNameForm } from '../components/DeckNameField';
-import { DiscardNameSheet } from '../components/DiscardNameSheet';
 import { ImageSourceButtons } from '../components/ImageSourceButtons';
 import { useDeckImporter } from '../hooks/useDeckImporter';
+import { useDeckMutation } from '../hooks/useDeckMutation';
 import { useRightsGate } from '../hooks/useRightsGate';
-import { useDeckMutation } from '../hooks/useSingleMutation';
 
 const COVER_SLOTS = [BACK_SLOT, 2, 33];
 
@@ -34,7 +34,7 @@ export function NewDeckScreen() {
   const startImport = useDeckImporter();
   const { runWithRights, rightsSheet } = useRightsGate();
   const { control, handleSubmit, formState } = useDeckNameForm('');
-  const guard = useLeaveGuard(formState.isDirty);
+  const leaveGuard = useLeaveGuard(formState.isDirty);
 
   const creation = useDeckMutation(
     ({ name }: { name: string; source: ImageSource }) => createDeck(services, name),
@@ -77,7 +77,11 @@ export function NewDeckScreen() {
         {deckStrings.newDeckMessage}
       </AppText>
       {rightsSheet}
-      <DiscardNameSheet guard={guard} />
+      <DiscardSheet
+        leaveGuard={leaveGuard}
+        title={deckStrings.discardNameTitle}
+        message={deckStrings.discardNameMessage}
+      />
     </ScrollScreen>
   );
 }

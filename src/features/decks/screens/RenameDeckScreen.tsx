@@ -1,4 +1,5 @@
 import { Button } from '@/components/common/Button';
+import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { Header } from '@/components/common/Header';
 import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
@@ -12,9 +13,8 @@ import { commonStrings } from '@/strings/common';
 import { deckStrings } from '@/strings/decks';
 
 import { DeckNameField, useDeckNameForm } from '../components/DeckNameField';
-import { DiscardNameSheet } from '../components/DiscardNameSheet';
+import { useDeckMutation } from '../hooks/useDeckMutation';
 import { useRouteDeck } from '../hooks/useRouteDeck';
-import { useDeckMutation } from '../hooks/useSingleMutation';
 
 export function RenameDeckScreen() {
   const deck = useRouteDeck();
@@ -25,12 +25,12 @@ function RenameForm({ deck }: { deck: CustomDeck }) {
   const services = useServices();
   const goBack = useGoBack();
   const { control, handleSubmit, formState } = useDeckNameForm(deck.name);
-  const guard = useLeaveGuard(formState.isDirty);
+  const leaveGuard = useLeaveGuard(formState.isDirty);
 
   const rename = useDeckMutation(
     (name: string) => updateDeck(services, deck.id, () => ({ name })),
     () => {
-      guard.disable();
+      leaveGuard.disable();
       goBack();
     },
   );
@@ -47,7 +47,11 @@ function RenameForm({ deck }: { deck: CustomDeck }) {
       }
     >
       <DeckNameField control={control} />
-      <DiscardNameSheet guard={guard} />
+      <DiscardSheet
+        leaveGuard={leaveGuard}
+        title={deckStrings.discardNameTitle}
+        message={deckStrings.discardNameMessage}
+      />
     </ScrollScreen>
   );
 }

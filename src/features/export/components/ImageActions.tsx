@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -7,7 +7,8 @@ import { TextButton } from '@/components/common/TextButton';
 import { ErrorBanner } from '@/components/common/WriteErrorBanner';
 import { StorageFullError } from '@/domain/errors';
 import type { SaveResult } from '@/domain/services/PhotoSaver';
-import { useSingleMutation } from '@/features/decks/hooks/useSingleMutation';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useSingleMutation } from '@/hooks/useSingleMutation';
 import { useServices } from '@/services/useServices';
 import { showToast } from '@/state/toastStore';
 import { exportStrings } from '@/strings/exports';
@@ -71,7 +72,7 @@ export function ImageActions({ uri }: { uri: string | undefined }) {
 }
 
 function PhotosDeniedNotice({ onOpenSettings }: { onOpenSettings: () => void }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(exportStrings.photosDeniedTitle), []);
+  useAnnouncement(exportStrings.photosDeniedTitle);
   return (
     <View role="alert" className="items-start rounded-2xl bg-selected px-4 pt-3">
       <AppText variant="bodyStrong">{exportStrings.photosDeniedTitle}</AppText>

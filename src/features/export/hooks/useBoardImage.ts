@@ -5,7 +5,7 @@ import { getPixelSize } from '@/domain/export/ExportCanvas';
 import type { ExportedReading } from '@/domain/export/ExportedReading';
 import { getExportFileName } from '@/domain/export/getExportFileName';
 import { layOutBoardImage } from '@/domain/export/layOutBoardImage';
-import { useSingleMutation } from '@/features/decks/hooks/useSingleMutation';
+import { useSingleMutation } from '@/hooks/useSingleMutation';
 import { useSettings } from '@/queries/settings';
 import { useServices } from '@/services/useServices';
 import { exportedStrings } from '@/strings/exports';

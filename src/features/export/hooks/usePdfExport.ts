@@ -2,7 +2,7 @@ import type { Deck } from '@/domain/entities/Deck';
 import type { ExportedReading } from '@/domain/export/ExportedReading';
 import { fitPdfPage } from '@/domain/export/fitPdfPage';
 import { getExportFileName } from '@/domain/export/getExportFileName';
-import { useSingleMutation } from '@/features/decks/hooks/useSingleMutation';
+import { useSingleMutation } from '@/hooks/useSingleMutation';
 import { useSettings } from '@/queries/settings';
 import { useServices } from '@/services/useServices';
 import { exportStrings } from '@/strings/exports';

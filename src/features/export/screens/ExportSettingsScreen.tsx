@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { Header } from '@/components/common/Header';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { SectionTitle } from '@/components/common/SectionTitle';
@@ -93,16 +93,11 @@ export function ExportSettingsScreen() {
           />
         )}
       />
-      {leaveGuard.isAsking && (
-        <ConfirmSheet
-          title={strings.discardTitle}
-          message={strings.discardMessage}
-          cancelLabel={strings.keepEditing}
-          onClose={leaveGuard.cancel}
-        >
-          <Button variant="danger" label={commonStrings.discard} onPress={leaveGuard.confirm} />
-        </ConfirmSheet>
-      )}
+      <DiscardSheet
+        leaveGuard={leaveGuard}
+        title={strings.discardTitle}
+        message={strings.discardMessage}
+      />
     </ScrollScreen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { KeywordList } from '@/components/cards/KeywordList';
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { WriteErrorBanner } from '@/components/common/WriteErrorBanner';
 import { TextField } from '@/components/forms/TextField';
@@ -55,20 +55,12 @@ export function CardNoteEditor({ header, card, storedNote }: CardNoteEditorProps
         {...editor.keywordsField}
       />
       <KeywordList keywords={card.keywords} personalKeywords={editor.keywords} />
-      {leaveGuard.isAsking && (
-        <ConfirmSheet
-          title={cardNoteStrings.leaveTitle}
-          message={cardNoteStrings.leaveMessage}
-          cancelLabel={cardNoteStrings.keepEditing}
-          onClose={leaveGuard.cancel}
-        >
-          <Button
-            variant="danger"
-            label={cardNoteStrings.leaveAnyway}
-            onPress={leaveGuard.confirm}
-          />
-        </ConfirmSheet>
-      )}
+      <DiscardSheet
+        leaveGuard={leaveGuard}
+        title={cardNoteStrings.leaveTitle}
+        message={cardNoteStrings.leaveMessage}
+        discardLabel={cardNoteStrings.leaveAnyway}
+      />
     </ScrollScreen>
   );
 }

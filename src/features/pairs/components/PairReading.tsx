@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getPairTitle } from '@/components/cards/PairRow';
 import { AppText } from '@/components/common/AppText';
@@ -8,6 +7,7 @@ import { getCard } from '@/content/cards';
 import { getCombinationText } from '@/content/combinations';
 import { getItemAt } from '@/domain/getItemAt';
 import type { CardPair } from '@/domain/pairing/cardPair';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { pairStrings } from '@/strings/pairs';
 
 const KEYWORD_COUNT = 4;
@@ -17,7 +17,7 @@ export function PairReading({ pair }: { pair: CardPair }) {
   const subject = getCard(pair.subjectCardNumber);
   const modifier = getCard(pair.modifierCardNumber);
   const title = getPairTitle(pair);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <>

@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import type { Question } from '@/domain/practice/createRound';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { practiceStrings } from '@/strings/practice';
 
 import { describeQuestion } from '../services/describeQuestion';
@@ -66,8 +66,4 @@ export function AnswerFeedback({
       {message}
     </AppText>
   );
-}
-
-function useAnnouncement(message: string) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 }

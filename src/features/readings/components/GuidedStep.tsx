@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { KeywordList } from '@/components/cards/KeywordList';
 import { AppText } from '@/components/common/AppText';
@@ -7,6 +6,7 @@ import { Callout } from '@/components/common/Callout';
 import { getCard } from '@/content/cards';
 import type { Reading } from '@/domain/entities/Reading';
 import { getItemAt } from '@/domain/getItemAt';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { cardStrings } from '@/strings/cards';
 
 const KEYWORD_COUNT = 4;
@@ -14,10 +14,7 @@ const KEYWORD_COUNT = 4;
 export function GuidedStep({ reading, stepIndex }: { reading: Reading; stepIndex: number }) {
   const card = getCard(getItemAt(reading.placements, stepIndex));
   const { label, prompt } = getItemAt(reading.spread.positions, stepIndex);
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${label}: ${card.name}`),
-    [label, card.name],
-  );
+  useAnnouncement(`${label}: ${card.name}`);
 
   return (
     <>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { DeckSelector } from '@/components/cards/DeckSelector';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { Header } from '@/components/common/Header';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { SectionTitle } from '@/components/common/SectionTitle';
@@ -76,16 +76,11 @@ export function NewReadingScreen() {
       />
       <ClientNameField control={control} />
       {spread.allowedTechniques.includes('significator') && <SignificatorField control={control} />}
-      {leaveGuard.isAsking && (
-        <ConfirmSheet
-          title={setupStrings.leaveTitle}
-          message={setupStrings.leaveMessage}
-          cancelLabel={setupStrings.keepEditing}
-          onClose={leaveGuard.cancel}
-        >
-          <Button variant="danger" label={commonStrings.discard} onPress={leaveGuard.confirm} />
-        </ConfirmSheet>
-      )}
+      <DiscardSheet
+        leaveGuard={leaveGuard}
+        title={setupStrings.leaveTitle}
+        message={setupStrings.leaveMessage}
+      />
     </ScrollScreen>
   );
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { Header } from '@/components/common/Header';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { WriteErrorBanner } from '@/components/common/WriteErrorBanner';
@@ -84,16 +84,12 @@ function NotesContent({ editor }: { editor: ReadingEditor }) {
         autoCapitalize="words"
         {...getFieldProps('clientName')}
       />
-      {leaveGuard.isAsking && (
-        <ConfirmSheet
-          title={notesStrings.overLimitTitle}
-          message={notesStrings.overLimitMessage}
-          cancelLabel={setupStrings.keepEditing}
-          onClose={leaveGuard.cancel}
-        >
-          <Button variant="danger" label={notesStrings.leaveAnyway} onPress={leaveGuard.confirm} />
-        </ConfirmSheet>
-      )}
+      <DiscardSheet
+        leaveGuard={leaveGuard}
+        title={notesStrings.overLimitTitle}
+        message={notesStrings.overLimitMessage}
+        discardLabel={notesStrings.leaveAnyway}
+      />
     </ScrollScreen>
   );
 }

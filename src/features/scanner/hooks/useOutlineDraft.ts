@@ -4,7 +4,7 @@ import { straightenCard, type CardOutline } from '@/domain/decks/cardOutline';
 import { storeSlotImage, type SlotAddress } from '@/domain/decks/slotImages';
 import type { DeckImage } from '@/domain/entities/Deck';
 import type { Imaging, Photo } from '@/domain/services/Imaging';
-import { useDeckMutation } from '@/features/decks/hooks/useSingleMutation';
+import { useDeckMutation } from '@/features/decks/hooks/useDeckMutation';
 import { useServices } from '@/services/useServices';
 
 export type OutlineDraft = ReturnType<typeof useOutlineDraft>;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { ProgressBar } from '@/components/common/ProgressBar';
@@ -81,16 +81,11 @@ export function SpreadWizard(options: SpreadWizardOptions) {
       <FormProvider {...form}>
         <Step />
       </FormProvider>
-      {leaveGuard.isAsking && (
-        <ConfirmSheet
-          title={wizardStrings.leaveTitle}
-          message={wizardStrings.leaveMessage}
-          cancelLabel={wizardStrings.keepEditing}
-          onClose={leaveGuard.cancel}
-        >
-          <Button variant="danger" label={commonStrings.discard} onPress={leaveGuard.confirm} />
-        </ConfirmSheet>
-      )}
+      <DiscardSheet
+        leaveGuard={leaveGuard}
+        title={wizardStrings.leaveTitle}
+        message={wizardStrings.leaveMessage}
+      />
     </ScrollScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** The steps of a backup replace each other on one route, so a screen reader must be told. */
+/** Reads `message` to a screen reader on mount and on each change, for content that replaces itself. */
 export function useAnnouncement(message: string): void {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 }

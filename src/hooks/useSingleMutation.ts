@@ -1,7 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-
-import { DECKS_KEY } from '@/queries/decks';
 
 /** A mutation that ignores a second tap while it runs. `onSuccess` is skipped after unmounting. */
 export function useSingleMutation<Input = void, Result = void>(
@@ -19,17 +17,4 @@ export function useSingleMutation<Input = void, Result = void>(
   }
 
   return { run, retry: () => run(variables as Input), reset, isPending, error };
-}
-
-/** A `useSingleMutation` that changes decks, and reloads them before it succeeds. */
-export function useDeckMutation<Input = void, Result = void>(
-  mutationFn: (input: Input) => Promise<Result>,
-  onSuccess?: (result: Result, input: Input) => void,
-) {
-  const queryClient = useQueryClient();
-  return useSingleMutation(async (input: Input) => {
-    const result = await mutationFn(input);
-    await queryClient.invalidateQueries({ queryKey: DECKS_KEY });
-    return result;
-  }, onSuccess);
 }
