@@ -48,7 +48,7 @@ test('acceptance check 8: a deck in use is kept unless its readings are deleted 
 
   await pressButton('Delete deck');
   expect(screen.getByText(/is used by 2 readings/)).toBeVisible();
-  await pressButton('Keep editing');
+  await pressButton('Cancel');
   expect((await getStoredDeck(services)).id).toBe('deck-1');
 
   await pressButton('Actions for Grandmother’s deck');
