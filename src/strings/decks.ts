@@ -22,7 +22,7 @@ export const deckStrings = {
   rename: 'Rename',
   renameTitle: 'Rename deck',
   nameLabel: 'Deck name',
-  namePlaceholder: 'Grandmother’s deck',
+  namePlaceholder: 'For example, Grandmother’s deck',
   nameMissing: 'Give your deck a name.',
   discardNameTitle: 'Discard this name?',
   discardNameMessage: 'The name you typed hasn’t been saved.',

@@ -4,7 +4,7 @@ export const scannerStrings = {
   title: 'Deck Scanner',
   cameraView: (slotName: string) => `Camera view for ${slotName}`,
   frameHint: 'Lay the card inside the frame',
-  cornerHint: 'Drag the corners to the edges of the card',
+  cornerHint: 'Drag the corners to fit the card',
   sidewaysHint: 'Rotate until the card stands upright',
   capture: 'Take photo',
   torch: 'Torch',

@@ -6,12 +6,14 @@ import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { TableSurface } from '@/components/common/TableSurface';
 import { BACK_SLOT, type Deck } from '@/domain/entities/Deck';
+import { useContentWidth } from '@/hooks/useContentWidth';
 import { deckStrings } from '@/strings/decks';
 import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 
 import { describeDeck } from '../services/describeDeck';
 
 const COVER_SLOTS = [BACK_SLOT, 1, 2, 3, 4];
+const COVER_CARD_WIDTH_RATIO = 0.2;
 
 interface DeckListCardProps {
   deck: Deck;
@@ -21,6 +23,7 @@ interface DeckListCardProps {
 }
 
 export function DeckListCard({ deck, isDefault, onPress, onOpenMenu }: DeckListCardProps) {
+  const cardWidth = Math.round(useContentWidth() * COVER_CARD_WIDTH_RATIO);
   const description = describeDeck(deck);
   const nameParts = [deck.name, description, ...(isDefault ? [deckStrings.defaultBadge] : [])];
   return (
@@ -32,10 +35,10 @@ export function DeckListCard({ deck, isDefault, onPress, onOpenMenu }: DeckListC
         className="active:opacity-80"
       >
         <TableSurface className="pb-3 pt-2.5">
-          <CardFan deck={deck} slots={COVER_SLOTS} cardWidth={66} overlap={0.26} angle={5} />
+          <CardFan deck={deck} slots={COVER_SLOTS} cardWidth={cardWidth} overlap={0.26} angle={5} />
         </TableSurface>
         <View className="min-h-[64px] flex-row flex-wrap items-center gap-x-3 py-2.5 pl-4 pr-[68px]">
-          <View className="min-w-[60%] flex-1">
+          <View className="min-w-[48%] flex-1">
             <AppText variant="heading" numberOfLines={2}>
               {deck.name}
             </AppText>
