@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
+import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -23,20 +24,27 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps) {
   const { title, description, icon, value, trailing, isDestructive, onPress } = props;
   const tone = isDestructive ? 'danger' : 'foreground';
+  // Beside a value, large text would break the title in the middle of a word.
+  const isValueBelow = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
   const content = (
     <>
       {icon && <Icon name={icon} tone={tone} />}
-      <View className="min-w-[25%] flex-1">
+      <View className="min-w-20 flex-1">
         <AppText variant="bodyStrong" tone={tone}>
           {title}
         </AppText>
+        {!!value && isValueBelow && (
+          <AppText variant="label" tone="muted">
+            {value}
+          </AppText>
+        )}
         {!!description && (
           <AppText variant="label" tone="muted">
             {description}
           </AppText>
         )}
       </View>
-      {!!value && (
+      {!!value && !isValueBelow && (
         <AppText variant="label" tone="muted" className="max-w-[60%] shrink text-right">
           {value}
         </AppText>

@@ -1,6 +1,7 @@
 import { Pressable } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
+import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -20,7 +21,7 @@ export function TextButton({ label, onPress, icon }: TextButtonProps) {
       className="min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 active:opacity-60"
     >
       {icon && <Icon name={icon} size={16} tone="primary" />}
-      <AppText variant="labelStrong" tone="primary">
+      <AppText variant="labelStrong" tone="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </AppText>
     </Pressable>

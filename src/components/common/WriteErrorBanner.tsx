@@ -4,6 +4,7 @@ import { StorageFullError } from '@/domain/errors';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { commonStrings } from '@/strings/common';
 import { errorStrings } from '@/strings/errors';
+import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -34,7 +35,7 @@ export function ErrorBanner({ message, onRetry }: { message: string; onRetry?: (
       className="min-h-12 flex-row items-center gap-3 rounded-2xl bg-danger-surface px-4 py-1"
     >
       <Icon name="error" tone="danger" />
-      <AppText variant="label" className="flex-1 py-1.5">
+      <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="flex-1 py-1.5">
         {message}
       </AppText>
       {onRetry && <TextButton label={commonStrings.retry} onPress={onRetry} />}

@@ -38,7 +38,7 @@ export function DeckListCard({ deck, isDefault, onPress, onOpenMenu }: DeckListC
           <CardFan deck={deck} slots={COVER_SLOTS} cardWidth={cardWidth} overlap={0.26} angle={5} />
         </TableSurface>
         <View className="min-h-[64px] flex-row flex-wrap items-center gap-x-3 py-2.5 pl-4 pr-[68px]">
-          <View className="min-w-[48%] flex-1">
+          <View className="min-w-24 flex-1">
             <AppText variant="heading" numberOfLines={2}>
               {deck.name}
             </AppText>

@@ -26,12 +26,14 @@ export function ShuffleControls({ control }: Pick<ShuffleForm, 'control'>) {
       <View className="gap-1 py-2">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <AppText variant="bodyStrong">{shuffleStrings.seed}</AppText>
-          <SegmentedControl
-            label={shuffleStrings.seed}
-            options={shuffleStrings.seedModes}
-            value={seedMode.value}
-            onChange={seedMode.onChange}
-          />
+          <View className="grow basis-48">
+            <SegmentedControl
+              label={shuffleStrings.seed}
+              options={shuffleStrings.seedModes}
+              value={seedMode.value}
+              onChange={seedMode.onChange}
+            />
+          </View>
         </View>
         {seedMode.value === 'fixed' && (
           <FormTextField
