@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Reads `message` to a screen reader on mount and on each change, for content that replaces itself. */
-export function useAnnouncement(message: string): void {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+/** Has the screen reader speak `message` on mount and on each change. iOS has no live regions. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 }

@@ -26,7 +26,8 @@ export function FlipView({ firstSide, secondSide, isFlipped }: FlipViewProps) {
   const firstStyle = useSideStyle(firstProgress);
   const secondStyle = useSideStyle(secondProgress);
   return (
-    <View>
+    // In a flattened parent, iOS would draw half of a turning side behind the table.
+    <View collapsable={false}>
       <Animated.View style={firstStyle}>{firstSide}</Animated.View>
       <Animated.View style={[{ position: 'absolute' }, secondStyle]}>{secondSide}</Animated.View>
     </View>

@@ -4,10 +4,12 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { registerOpenSheet } from '@/state/sheetStore';
 import { commonStrings } from '@/strings/common';
 import { GUTTER, MAX_CONTENT_WIDTH } from '@/theme/metrics';
@@ -17,6 +19,8 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 const TOP_MARGIN = 24;
+/** Without it, the sheet's drag takes sideways swipes from a row that scrolls, on Android. */
+const DRAG_OFFSET_RANGE: [number, number] = [-8, 8];
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -34,6 +38,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useAndroidBackButton(onClose);
+  useScreenBlur(onClose);
+  useAnnouncement(title);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -53,6 +59,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      activeOffsetY={DRAG_OFFSET_RANGE}
       maxDynamicContentSize={height - insets.top - TOP_MARGIN}
       // Unmounting also dismisses the modal, and by then another sheet may be open.
       onDismiss={() => isMountedRef.current && onClose()}
@@ -72,6 +79,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           role="dialog"
           aria-modal
           aria-label={title}
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           className="gap-3 px-4 pt-2"
           style={{ paddingBottom: insets.bottom + GUTTER }}
@@ -102,6 +111,13 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
       opacity={0.55}
     />
   );
+}
+
+/** The portal lies above the navigator, so a sheet would cover a screen that a link opens. */
+function useScreenBlur(onBlur: () => void) {
+  const navigation = useNavigation();
+  const handleBlur = useEffectEvent(onBlur);
+  useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 }
 
 function useAndroidBackButton(onPress: () => void) {

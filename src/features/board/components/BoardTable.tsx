@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,8 +36,10 @@ export function BoardTable(props: BoardTableProps) {
   const { reading, technique, size, onOpenMeaning } = props;
   const { width, maxHeight, isLandscape, isExpanded } = size;
   const insets = useSafeAreaInsets();
+  // An iPhone's notch leaves the corner free, but Android's navigation bar can fill the left edge.
+  const buttonInset = Platform.OS === 'android' ? insets.left : 0;
   // In landscape, the margins clear the notch, the expand button and the home indicator.
-  const sideMargin = Math.max(insets.left, insets.right, EXPAND_BUTTON_CLEARANCE);
+  const sideMargin = Math.max(insets.left, insets.right, buttonInset + EXPAND_BUTTON_CLEARANCE);
   const margins = {
     paddingLeft: isLandscape ? sideMargin : HORIZONTAL_PADDING,
     paddingRight: isExpanded ? sideMargin : HORIZONTAL_PADDING,
@@ -85,7 +87,7 @@ export function BoardTable(props: BoardTableProps) {
         </View>
       </GestureDetector>
       {isLandscape && (
-        <View className="absolute left-3 top-3">
+        <View className="absolute left-3 top-3" style={{ marginLeft: buttonInset }}>
           <IconButton
             icon={isExpanded ? 'collapse' : 'expand'}
             label={isExpanded ? boardStrings.showResults : boardStrings.expandTable}

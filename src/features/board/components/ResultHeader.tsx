@@ -10,6 +10,7 @@ import { MAX_NOTES_LENGTH } from '@/domain/entities/Reading';
 import type { TechniqueId } from '@/domain/entities/Spread';
 import { TECHNIQUES } from '@/domain/techniques/techniques';
 import type { ReadingEditor } from '@/features/readings/components/ReadingLoader';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { showToast } from '@/state/toastStore';
 import { boardStrings } from '@/strings/board';
 import { techniqueStrings } from '@/strings/techniques';
@@ -33,6 +34,7 @@ export function ResultHeader(props: ResultHeaderProps) {
   const title = getResultTitle(techniqueId, technique.result, reading);
   const { optionLabels } = techniqueStrings[techniqueId];
   const extendedNotes = appendResultToNotes(reading.notes, title, rows);
+  useAnnouncement(title);
 
   function addToNotes() {
     if (extendedNotes.length > MAX_NOTES_LENGTH) return setRejectedNotes(extendedNotes);
@@ -44,7 +46,7 @@ export function ResultHeader(props: ResultHeaderProps) {
     <View className="gap-2 py-2">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <AppText role="heading" aria-live="polite" variant="heading">
+          <AppText role="heading" variant="heading">
             {title}
           </AppText>
           <AppText variant="label" tone="muted">

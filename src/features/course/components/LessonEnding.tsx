@@ -17,7 +17,11 @@ export function LessonEnding({ lesson, isCompleted }: { lesson: Lesson; isComple
 
   return (
     <View className="gap-3 pt-4">
-      <View aria-live="polite" className="min-h-10 flex-row items-center justify-center gap-2">
+      <View
+        aria-live="polite"
+        collapsable={false}
+        className="min-h-10 flex-row items-center justify-center gap-2"
+      >
         {isCompleted && (
           <>
             <CompletionMark />

@@ -9,6 +9,7 @@ import { getLessonSpread } from '@/content/lessons';
 import type { TechniqueBlock } from '@/domain/entities/Lesson';
 import { getItemAt } from '@/domain/getItemAt';
 import { applyTechnique, TECHNIQUES } from '@/domain/techniques/techniques';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { courseStrings } from '@/strings/course';
 import { techniqueStrings } from '@/strings/techniques';
 
@@ -41,6 +42,9 @@ export function TechniqueFigure({ block, onOpenCard }: TechniqueFigureProps) {
   const getCardName = (index: number) => getCard(getItemAt(placements, index)).name;
   const originName = getCardName(originIndex);
   const entryCount = result.entries.length;
+  const title = entryCount > 0 ? getTitle(originName, entryCount) : getEmptyText(originName);
+  const cardNames = result.highlightedIndexes.map(getCardName).join(', ');
+  useAnnouncement(originIndex === exampleIndex ? undefined : `${title} ${cardNames}`);
 
   const controls = (
     <>
@@ -70,12 +74,12 @@ export function TechniqueFigure({ block, onOpenCard }: TechniqueFigureProps) {
         onPressCard={setOriginIndex}
         onLongPressCard={(index) => onOpenCard(getItemAt(placements, index))}
       />
-      <View aria-live="polite" className="px-4">
+      <View className="px-4">
         <AppText variant="labelStrong" tone="highlight" className="text-center">
-          {entryCount > 0 ? getTitle(originName, entryCount) : getEmptyText(originName)}
+          {title}
         </AppText>
         <AppText variant="caption" tone="on-table" className="text-center">
-          {result.highlightedIndexes.map(getCardName).join(', ')}
+          {cardNames}
         </AppText>
       </View>
     </Figure>

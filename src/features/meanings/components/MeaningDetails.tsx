@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { ErrorBanner } from '@/components/common/WriteErrorBanner';
 import { ROUTES } from '@/constants/routes';
 import type { Card } from '@/domain/entities/Card';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCardNotes } from '@/queries/cardNotes';
 import { cardStrings } from '@/strings/cards';
 import { meaningStrings } from '@/strings/meanings';
@@ -18,6 +19,7 @@ export function MeaningDetails({ card }: { card: Card }) {
   const { data: notes, isError, refetch } = useCardNotes();
   const note = notes?.find(({ cardNumber }) => cardNumber === card.number);
   const hasNote = !!note && (note.text !== '' || note.keywords.length > 0);
+  useAnnouncement(card.name);
 
   return (
     <>
@@ -26,7 +28,7 @@ export function MeaningDetails({ card }: { card: Card }) {
           <AppText variant="overline" tone="accent">
             {cardStrings.cardNumber(card.number)}
           </AppText>
-          <AppText role="heading" aria-live="polite" variant="display">
+          <AppText role="heading" variant="display">
             {card.name}
           </AppText>
           {card.aliases.length > 0 && (

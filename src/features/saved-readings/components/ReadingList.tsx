@@ -53,7 +53,11 @@ export function ReadingList({ filter, onClearFilter }: ReadingListProps) {
 
   if (items.length === 0) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-4 pt-2">
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-4 pt-2"
+      >
         {query.data ? (
           <StateCard
             icon="search"

@@ -1,11 +1,7 @@
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ThemeScope } from '@/theme/ThemeScope';
-
+import { AppFrame } from '../components/AppFrame';
 import { AppStack } from '../components/AppStack';
 import { useAppearance } from '../hooks/useAppearance';
 import { useExportCleanup } from '../hooks/useExportCleanup';
@@ -29,14 +25,5 @@ export function RootLayout() {
     return <AppStack />;
   }
 
-  return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <ThemeScope scheme={scheme}>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          {renderContent()}
-        </ThemeScope>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
-  );
+  return <AppFrame scheme={scheme}>{renderContent()}</AppFrame>;
 }

@@ -31,22 +31,20 @@ export function TourPage({ title, text, cardNumbers, overlap, width, isCurrent }
   );
 
   return (
-    <ScrollView
-      aria-hidden={!isCurrent}
-      style={{ width }}
-      contentContainerClassName="grow gap-5 px-4 pb-4"
-    >
-      <TableSurface className="grow justify-center rounded-3xl py-4">
-        <CardFan deck={deck} slots={cardNumbers} cardWidth={cardWidth} overlap={overlap} />
-      </TableSurface>
-      <View className="min-h-[156px] gap-2">
-        <AppText role="heading" variant="display" className="text-center">
-          {title}
-        </AppText>
-        <AppText tone="muted" className="text-center">
-          {text}
-        </AppText>
-      </View>
-    </ScrollView>
+    <View aria-hidden={!isCurrent} style={{ width }}>
+      <ScrollView contentContainerClassName="grow gap-5 px-4 pb-4">
+        <TableSurface className="grow justify-center rounded-3xl py-4">
+          <CardFan deck={deck} slots={cardNumbers} cardWidth={cardWidth} overlap={overlap} />
+        </TableSurface>
+        <View className="min-h-[156px] gap-2">
+          <AppText role="heading" variant="display" className="text-center">
+            {title}
+          </AppText>
+          <AppText tone="muted" className="text-center">
+            {text}
+          </AppText>
+        </View>
+      </ScrollView>
+    </View>
   );
 }
