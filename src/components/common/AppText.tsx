@@ -1,5 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 
+import { COMPACT_FONT_SCALE } from '@/theme/metrics';
+
 const VARIANT_CLASSES = {
   display: 'font-heading-strong text-[30px] leading-[36px]',
   title: 'font-heading-strong text-[21px] leading-[26px]',
@@ -42,7 +44,8 @@ export function AppText({
 }: AppTextProps) {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      // At twice its size, one word of display text can be wider than a phone.
+      maxFontSizeMultiplier={variant === 'display' ? COMPACT_FONT_SCALE : 2}
       className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       {...textProps}
     />

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { CardFan } from '@/components/cards/CardFan';
 import { AppText } from '@/components/common/AppText';
@@ -13,6 +13,8 @@ import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 import { describeDeck } from '../services/describeDeck';
 
 const COVER_SLOTS = [BACK_SLOT, 1, 2, 3, 4];
+/** With less room than this at normal text size, the badge moves under the name. */
+const MIN_TEXT_WIDTH = 96;
 const COVER_CARD_WIDTH_RATIO = 0.2;
 
 interface DeckListCardProps {
@@ -24,6 +26,7 @@ interface DeckListCardProps {
 
 export function DeckListCard({ deck, isDefault, onPress, onOpenMenu }: DeckListCardProps) {
   const cardWidth = Math.round(useContentWidth() * COVER_CARD_WIDTH_RATIO);
+  const fontScale = Math.min(2, useWindowDimensions().fontScale);
   const description = describeDeck(deck);
   const nameParts = [deck.name, description, ...(isDefault ? [deckStrings.defaultBadge] : [])];
   return (
@@ -38,7 +41,7 @@ export function DeckListCard({ deck, isDefault, onPress, onOpenMenu }: DeckListC
           <CardFan deck={deck} slots={COVER_SLOTS} cardWidth={cardWidth} overlap={0.26} angle={5} />
         </TableSurface>
         <View className="min-h-[64px] flex-row flex-wrap items-center gap-x-3 py-2.5 pl-4 pr-[68px]">
-          <View className="min-w-24 flex-1">
+          <View className="flex-1" style={{ minWidth: MIN_TEXT_WIDTH * fontScale }}>
             <AppText variant="heading" numberOfLines={2}>
               {deck.name}
             </AppText>

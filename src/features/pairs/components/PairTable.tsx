@@ -11,6 +11,7 @@ import type { CardPair } from '@/domain/pairing/cardPair';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useDefaultDeck } from '@/queries/decks';
 import { pairStrings } from '@/strings/pairs';
+import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 
 /** The width of the swap button and the padding beside the cards. */
 const RESERVED_WIDTH = 84;
@@ -35,7 +36,12 @@ export function PairTable({ pair, onSwap }: { pair: CardPair; onSwap: () => void
         style={{ width: cardWidth }}
       >
         <RevealedCard key={cardNumber} cardNumber={cardNumber} width={cardWidth} />
-        <AppText variant="overline" tone="highlight" className="text-center">
+        <AppText
+          variant="overline"
+          tone="highlight"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="text-center"
+        >
           {role}
         </AppText>
       </Pressable>

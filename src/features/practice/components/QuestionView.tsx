@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import type { Question } from '@/domain/practice/createRound';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { practiceStrings } from '@/strings/practice';
+import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 
 import { describeQuestion } from '../services/describeQuestion';
 import { ChoiceButton, type ChoiceState } from './ChoiceButton';
@@ -62,7 +63,12 @@ export function AnswerFeedback({
     : practiceStrings.incorrect(describeQuestion(question).answerText);
   useAnnouncement(message);
   return (
-    <AppText variant="labelStrong" tone={isCorrect ? 'primary' : 'danger'} className="text-center">
+    <AppText
+      variant="labelStrong"
+      tone={isCorrect ? 'primary' : 'danger'}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      className="text-center"
+    >
       {message}
     </AppText>
   );

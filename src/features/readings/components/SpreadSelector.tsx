@@ -81,7 +81,7 @@ function SpreadOption({ spread, ...cardProps }: SpreadOptionProps) {
           isEmphasized={cardProps.isSelected}
         />
       </View>
-      <AppText variant="labelStrong" numberOfLines={2}>
+      <AppText variant="labelStrong" numberOfLines={3}>
         {spread.name}
       </AppText>
       <AppText variant="caption" tone="muted">
