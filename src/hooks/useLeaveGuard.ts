@@ -21,8 +21,15 @@ export interface LeaveGuard {
 export function useLeaveGuard(isEnabled: boolean, onBack?: () => void): LeaveGuard {
   // A screen's own dispatch would tag the action with a route that an outer stack does not know.
   const navigation = useNavigationContainerRef();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [isAsking, setIsAsking] = useState(false);
+  // A ref, so that the second tap of a double tap finds no action to dispatch.
+  const blockedActionRef = useRef<NavigationAction | null>(null);
   const isDisabledRef = useRef(false);
+
+  function setBlockedAction(action: NavigationAction | null) {
+    blockedActionRef.current = action;
+    setIsAsking(action !== null);
+  }
 
   usePreventRemove(isEnabled || onBack !== undefined, ({ data: { action } }) => {
     if (isDisabledRef.current || action.type === 'REPLACE') navigation.dispatch(action);
@@ -32,8 +39,9 @@ export function useLeaveGuard(isEnabled: boolean, onBack?: () => void): LeaveGua
   });
 
   return {
-    isAsking: blockedAction !== null,
+    isAsking,
     confirm() {
+      const blockedAction = blockedActionRef.current;
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);
     },

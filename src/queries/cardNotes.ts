@@ -11,6 +11,7 @@ export function useCardNotes({ subscribed = true } = {}) {
   return useQuery({
     queryKey: CARD_NOTES_KEY,
     queryFn: () => database.runQuery(({ cardNotes }) => cardNotes.list()),
+    meta: { showsReloadError: true },
     subscribed,
   });
 }

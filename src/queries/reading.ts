@@ -6,15 +6,12 @@ import type { Reading } from '@/domain/entities/Reading';
 import { useServices } from '@/services/useServices';
 
 import { useDefaultDeck } from './decks';
+import { getReadingKey } from './readingKey';
 
 export interface LoadedReading {
   reading: Reading;
   /** False only for a daily draw that has not been edited or saved. */
   isStored: boolean;
-}
-
-export function getReadingKey(readingId: string) {
-  return ['reading', readingId];
 }
 
 /** Resolves to null for an unknown id. */

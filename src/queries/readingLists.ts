@@ -16,6 +16,8 @@ import {
 import { useServices } from '@/services/useServices';
 import { setReadingEdit } from '@/state/readingEditStore';
 
+import { getReadingKey } from './readingKey';
+
 /**
  * The key prefix of every query over many readings. Each typed character invalidates it, so those
  * queries subscribe only while their screen is focused, and reload when it is focused again.
@@ -27,6 +29,7 @@ export function useDrafts() {
   return useQuery({
     queryKey: [...READING_LISTS_KEY, 'drafts'],
     queryFn: () => database.runQuery(({ readings }) => readings.listDrafts()),
+    meta: { showsReloadError: true },
     subscribed: useIsFocused(),
   });
 }
@@ -52,6 +55,7 @@ export function useSavedReadings(filter: ReadingFilter) {
     initialPageParam: null as ReadingCursor | null,
     getNextPageParam: (lastPage) => lastPage[READING_PAGE_SIZE - 1],
     placeholderData: keepPreviousData,
+    meta: { showsReloadError: true },
     subscribed: useIsFocused(),
   });
 }
@@ -83,6 +87,8 @@ export function useDeleteReading() {
       database.runInTransaction(({ readings }) => readings.delete(readingId)),
     onSuccess: (_, readingId) => {
       setReadingEdit(readingId, undefined);
+      // A link can open one reading twice. Not awaited, so that the caller's screen closes first.
+      void queryClient.invalidateQueries({ queryKey: getReadingKey(readingId) });
       return queryClient.invalidateQueries({ queryKey: READING_LISTS_KEY });
     },
   });

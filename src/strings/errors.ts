@@ -3,6 +3,8 @@ export const errorStrings = {
   loadTitle: 'This didn’t load',
   loadMessage: 'Nothing has been lost. Try again in a moment.',
   writeFailed: 'That change couldn’t be stored.',
+  readingWriteFailed: 'Your last change to a reading couldn’t be stored.',
+  reloadFailed: 'Your changes are stored, but this screen didn’t refresh.',
   storageFull: 'Your phone is out of space. Free some, then retry.',
   notFoundTitle: 'Nothing on this table',
   notFoundMessage: 'The link may be wrong, or what it pointed to has been deleted.',

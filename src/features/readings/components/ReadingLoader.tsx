@@ -9,7 +9,12 @@ import type { Reading } from '@/domain/entities/Reading';
 import { useReadingDeck } from '@/queries/decks';
 import { useReadingQuery } from '@/queries/reading';
 import { useServices } from '@/services/useServices';
-import { stageReading, storeReading, useReadingEditStore } from '@/state/readingEditStore';
+import {
+  getReadingEdit,
+  stageReading,
+  storeReading,
+  useReadingEditStore,
+} from '@/state/readingEditStore';
 import { showToast } from '@/state/toastStore';
 import { commonStrings } from '@/strings/common';
 import { draftStrings } from '@/strings/readings';
@@ -50,7 +55,8 @@ export function ReadingLoader({ readingId, Content }: ReadingLoaderProps) {
   }
 
   const applyChanges = (changes: Partial<Reading>) => ({
-    ...reading,
+    // An edit since this render is already in the store, and must not be overwritten.
+    ...(getReadingEdit(readingId)?.reading ?? reading),
     ...changes,
     updatedAt: clock.getNow().getTime(),
   });

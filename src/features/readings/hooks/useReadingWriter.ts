@@ -2,7 +2,8 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Database } from '@/domain/repositories/Database';
-import { getReadingKey, type LoadedReading } from '@/queries/reading';
+import type { LoadedReading } from '@/queries/reading';
+import { getReadingKey } from '@/queries/readingKey';
 import { READING_LISTS_KEY } from '@/queries/readingLists';
 import { useServices } from '@/services/useServices';
 import {

@@ -9,6 +9,8 @@ import { WidgetPublisher } from '@/features/widget/components/WidgetPublisher';
 import { useSheetStore } from '@/state/sheetStore';
 import { usePalette } from '@/theme/ThemeScope';
 
+import { StorageErrorBar } from './StorageErrorBar';
+
 const MIN_TABLET_SIZE = 600;
 
 /** The navigator, and everything that lives as long as it does. */
@@ -31,6 +33,7 @@ export function AppStack() {
             fullScreenGestureEnabled: false,
           }}
         />
+        <StorageErrorBar />
       </View>
       <ToastHost />
       <WidgetPublisher />

@@ -1,0 +1,3 @@
+export function getReadingKey(readingId: string) {
+  return ['reading', readingId];
+}
