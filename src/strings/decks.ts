@@ -89,6 +89,7 @@ export const deckDeletionStrings = {
   action: 'Delete deck',
   title: 'Delete this deck?',
   message: (deckName: string) => `“${deckName}” and its images will be deleted for good.`,
+  countFailed: 'This deck’s readings couldn’t be counted.',
   inUseTitle: 'This deck is in use',
   inUseMessage: (deckName: string, readingCount: number) =>
     `“${deckName}” is used by ${formatCount(readingCount, 'reading')}. To delete the deck, move its readings to another deck or delete them with it. Deleting can’t be undone.`,

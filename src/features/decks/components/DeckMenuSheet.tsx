@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Sheet } from '@/components/common/Sheet';
-import { WriteErrorBanner } from '@/components/common/WriteErrorBanner';
+import { ErrorBanner, WriteErrorBanner } from '@/components/common/WriteErrorBanner';
 import { ROUTES } from '@/constants/routes';
 import { isDeckComplete, type Deck } from '@/domain/entities/Deck';
 import { useDependentReadingCount } from '@/queries/readingLists';
@@ -57,6 +57,12 @@ export function DeckMenuSheet({ deck, hasOpenAction, onDeleted, onClose }: DeckM
   return (
     <Sheet title={deck.name} onClose={onClose}>
       <WriteErrorBanner error={error} onRetry={makeDefault} />
+      {readingCountQuery.isError && (
+        <ErrorBanner
+          message={deckDeletionStrings.countFailed}
+          onRetry={readingCountQuery.refetch}
+        />
+      )}
       <RowGroup>
         {hasOpenAction && (
           <ListRow
