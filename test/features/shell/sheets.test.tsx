@@ -33,4 +33,3 @@ test('Retry brings the app back after the content of a sheet crashes', async () 
 
   expect(screen.getByRole('button', { name: 'New Reading' })).toBeVisible();
 });
-/root/.pyenv/libexec/pyenv-hooks: line 24: enable: cannot open shared object /root/.pyenv/libexec/pyenv-realpath.dylib: /root/.pyenv/libexec/pyenv-realpath.dylib: cannot open shared object file: No such file or directory
