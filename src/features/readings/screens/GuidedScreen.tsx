@@ -61,7 +61,10 @@ function GuidedContent({ editor }: { editor: ReadingEditor }) {
   );
   const footer = (
     <>
-      <WriteErrorBanner error={writeError} onRetry={editor.retryWrite} />
+      <WriteErrorBanner
+        error={writeError}
+        onRetry={reading.status === 'saved' ? saveReading : editor.retryWrite}
+      />
       <View className="flex-row gap-2.5">
         <Button
           variant="secondary"
