@@ -35,6 +35,10 @@ const GROUNDS = {
     ],
     inFront: drawCornerPlants(ink, seed),
   }),
+  lawn: (ink: InkName, accentInk: InkName, seed: number): Ground => ({
+    behind: [createFlat('M0 600H750V660H0Z', accentInk), createFlat('M0 656H750V1050H0Z', ink)],
+    inFront: drawCornerPlants(ink, seed),
+  }),
   table: (ink: InkName, accentInk: InkName): Ground => ({
     behind: [createFlat('M0 770H750V1050H0Z', ink)],
     inFront: [

@@ -104,8 +104,8 @@ export function renderHeirloomBack(): Uint8ClampedArray {
       createSolid(traceTube(`M${CENTER_X} 350V200`, 9, 7), 'green'),
       ...placeShapes(drawTulip('red'), [CENTER_X, 222], 1.06),
       ...drawDaisy([CENTER_X, 264], 24, 'gold', 8),
-      ...drawRose([150, 525], 38, 'rose'),
     ]),
+    ...addHalfTurn(drawRose([150, 525], 38, 'rose')),
     ...drawMedallion(),
     ...drawBorder(),
   ]);

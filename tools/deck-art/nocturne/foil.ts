@@ -46,22 +46,27 @@ function selectDetailPaint(shape: Shape): Paint {
   return { color: isInverseDetail(shape) ? '#ffff00' : '#00ff00' };
 }
 
+function selectOrnamentPaint({ color, opacity }: Shape): Paint {
+  return { color: color === 'night' ? '#000000' : '#ff0000', opacity };
+}
+
+function selectGapPaint({ clipPaths }: Shape): Paint {
+  const color = '#000000';
+  return clipPaths ? { color } : { color, outline: { color, width: GAP_WIDTH } };
+}
+
 /** Red is ornament foil, with a gap cut around the subject. Green is the subject's aura. */
 function renderOrnamentMask({ subject, ornaments }: FoilArtwork): Uint8Array {
-  const foil = serializeShapes(ornaments, ({ color, opacity }) => ({
-    color: color === 'night' ? '#000000' : '#ff0000',
-    opacity,
-  }));
+  // One call serialises both lists, because clip path ids are unique only within a call.
+  const foil = serializeShapes([...ornaments, ...subject], (shape, shapeIndex) =>
+    shapeIndex < ornaments.length ? selectOrnamentPaint(shape) : selectGapPaint(shape),
+  );
   const silhouette = subject.filter(({ clipPaths }) => !clipPaths);
-  const gap = serializeShapes(silhouette, () => ({
-    color: '#000000',
-    outline: { color: '#000000', width: GAP_WIDTH },
-  }));
   const aura = serializeShapes(silhouette, (shape) => ({
     color: getTone(shape) === 'dark' ? '#005000' : '#00ff00',
   }));
   return rasterizeMarkup(
-    `${foil}${gap}
+    `${foil}
     <filter id="blur" x="-.3" y="-.3" width="1.6" height="1.6" color-interpolation-filters="sRGB">
       <feGaussianBlur stdDeviation="${AURA_RADIUS}"/>
     </filter>
