@@ -30,7 +30,6 @@ test('progress that failed to load can be retried', async ({ app }) => {
   await app.setFault('readsFail');
   await app.pressButton(/Ten quick questions/);
   await expect(app.getText('This didn’t load')).toBeVisible();
-  await app.inspectScreen('practice-error');
 
   await app.setFault('readsFail', false);
   await app.pressButton('Retry');
