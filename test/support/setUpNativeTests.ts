@@ -1,3 +1,5 @@
+import { format } from 'node:util';
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -36,3 +38,16 @@ jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
     getWidgetInfo: jest.fn(async () => [{ widgetId: 7, width: 320, height: 180 }]),
   },
 }));
+
+// React, the router and the native libraries report misuse through the console. A test that
+// expects a message replaces the method with `jest.spyOn`.
+const consoleMessages: string[] = [];
+
+for (const level of ['error', 'warn'] as const) {
+  console[level] = (...values) => consoleMessages.push(`console.${level}: ${format(...values)}`);
+}
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(messages.join('\n\n'));
+});
