@@ -8,7 +8,7 @@ export const cardStrings = {
   highlighted: 'highlighted',
   chosen: 'chosen',
   playingCard: (playingCard: string) => `Playing card: ${playingCard}`,
-  timing: 'Timing',
+  timing: 'Customary timing',
   yourNotes: 'Your notes',
   fullMeaning: 'Combinations and notes',
   askYourself: 'Ask yourself',

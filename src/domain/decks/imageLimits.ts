@@ -1,6 +1,6 @@
 import type { Size } from '@/domain/scanner/types';
 
-const MAX_IMAGE_EDGE = 1500;
+export const MAX_IMAGE_EDGE = 1500;
 export const MIN_IMPORT_EDGE = 300;
 export const MAX_IMPORT_MEGAPIXELS = 64;
 

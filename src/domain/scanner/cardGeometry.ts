@@ -1,11 +1,10 @@
+import { MAX_IMAGE_EDGE } from '@/domain/decks/imageLimits';
+import { CARD_ASPECT_RATIO } from '@/domain/entities/Card';
+
 import { getSideLengths } from './quadrilateral';
 import type { Quadrilateral, Size } from './types';
 
-/** Width divided by height. */
-export const CARD_ASPECT_RATIO = 5 / 7;
-
 const GUIDE_FRAME_SCALE = 0.8;
-const MAX_STRAIGHTENED_HEIGHT = 1500;
 
 /** Returns a centred 5:7 portrait frame that spans 80% of the limiting dimension. */
 export function getGuideFrameCorners({ width, height }: Size): Quadrilateral {
@@ -23,6 +22,6 @@ export function getGuideFrameCorners({ width, height }: Size): Quadrilateral {
 /** Returns a 5:7 output size as tall as the longest side of `corners`, and at most 1500 px. */
 export function getStraightenedSize(corners: Quadrilateral): Size {
   const longestSide = Math.max(...getSideLengths(corners));
-  const height = Math.min(Math.ceil(longestSide), MAX_STRAIGHTENED_HEIGHT);
+  const height = Math.min(Math.ceil(longestSide), MAX_IMAGE_EDGE);
   return { width: Math.round(height * CARD_ASPECT_RATIO), height };
 }

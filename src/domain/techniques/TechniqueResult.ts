@@ -7,7 +7,7 @@ export interface TechniqueInput {
   significator: number | null;
   /** The position that the reader chose, if any. */
   originIndex: number | null;
-  /** One of the technique's `options`, if it has any. */
+  /** One of the technique's `options`, for a technique with variants. */
   option?: string;
 }
 

@@ -1,4 +1,5 @@
-import { CARD_ASPECT_RATIO } from '../cardGeometry';
+import { CARD_ASPECT_RATIO } from '@/domain/entities/Card';
+
 import { computeUnitSquareProjection } from '../homography';
 import type { Quadrilateral, Size } from '../types';
 

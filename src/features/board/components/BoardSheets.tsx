@@ -50,7 +50,7 @@ export function BoardSheets({ editor, sheet, onChangeSheet, onDeleted }: BoardSh
       return (
         <DeleteReadingSheet
           readingId={reading.id}
-          readingTitle={getReadingTitle(reading)}
+          readingTitle={getReadingTitle({ ...reading, spreadName: reading.spread.name })}
           onDeleted={onDeleted}
           onClose={onClose}
         />

@@ -1,5 +1,4 @@
 import { parseDailyReadingId } from '@/domain/daily-draw/dailyReading';
-import type { Reading } from '@/domain/entities/Reading';
 import { draftStrings } from '@/strings/readings';
 
 /** Returns the name of the spread, or "Daily cards" for a daily draw. */
@@ -7,6 +6,10 @@ export function getReadingName(id: string, spreadName: string): string {
   return parseDailyReadingId(id) ? draftStrings.dailyTitle : spreadName;
 }
 
-export function getReadingTitle({ id, question, spread }: Reading): string {
-  return question.trim() || getReadingName(id, spread.name);
+export function getReadingTitle(reading: {
+  id: string;
+  question: string;
+  spreadName: string;
+}): string {
+  return reading.question.trim() || getReadingName(reading.id, reading.spreadName);
 }

@@ -11,11 +11,11 @@ import { ErrorBanner } from '@/components/common/WriteErrorBanner';
 import type { ReadingSummary } from '@/domain/entities/Reading';
 import type { ReadingFilter } from '@/domain/repositories/ReadingRepository';
 import { DeleteReadingSheet } from '@/features/readings/components/DeleteReadingSheet';
+import { getReadingTitle } from '@/features/readings/services/getReadingTitle';
 import { useSavedReadings } from '@/queries/readingLists';
 import { savedReadingsStrings } from '@/strings/savedReadings';
 import { GUTTER } from '@/theme/metrics';
 
-import { getSummaryTitle } from '../services/describeSummary';
 import { insertMonthHeadings, type ReadingListItem } from '../services/insertMonthHeadings';
 import { ReadingRow } from './ReadingRow';
 
@@ -100,7 +100,7 @@ export function ReadingList({ filter, onClearFilter }: ReadingListProps) {
       {summaryToDelete && (
         <DeleteReadingSheet
           readingId={summaryToDelete.id}
-          readingTitle={getSummaryTitle(summaryToDelete)}
+          readingTitle={getReadingTitle(summaryToDelete)}
           onDeleted={closeSheet}
           onClose={closeSheet}
         />

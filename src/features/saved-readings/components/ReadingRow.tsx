@@ -9,12 +9,13 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { ROUTES } from '@/constants/routes';
 import type { ReadingSummary } from '@/domain/entities/Reading';
+import { getReadingTitle } from '@/features/readings/services/getReadingTitle';
 import { useReadingDeck } from '@/queries/decks';
 import { commonStrings } from '@/strings/common';
 import { COMPACT_FONT_SCALE } from '@/theme/metrics';
 
 import { useSwipeGesture } from '../hooks/useSwipeGesture';
-import { getSummaryDetails, getSummaryTitle } from '../services/describeSummary';
+import { getSummaryDetails } from '../services/describeSummary';
 
 const FAN_CARD_COUNT = 3;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: commonStrings.delete }];
@@ -61,7 +62,7 @@ export const ReadingRow = memo(function ReadingRow({ summary, onDelete }: Readin
             </View>
             <View className="flex-1 gap-0.5">
               <AppText variant="heading" numberOfLines={2}>
-                {getSummaryTitle(summary)}
+                {getReadingTitle(summary)}
               </AppText>
               <AppText variant="caption" tone="muted">
                 {getSummaryDetails(summary)}
