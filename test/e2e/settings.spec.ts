@@ -35,3 +35,16 @@ test('the Dark setting overrides the system appearance', async ({ app, page }) =
   await expect(app.getText('Settings')).toHaveCSS('color', 'rgb(241, 236, 223)');
   await app.inspectScreen('settings-dark');
 });
+
+test('a stored setting that fails to reload can be retried', async ({ app, page }) => {
+  await app.open('/settings');
+  await expect(app.getText('Default deck')).toBeVisible();
+  await app.setFault('readsFail');
+  await chooseOption(page, 'Nocturne');
+  await app.inspectScreen('reload-error');
+
+  await app.setFault('readsFail', false);
+  await app.pressButton('Retry');
+
+  await expect(page.getByRole('radio', { name: 'Nocturne' })).toBeChecked();
+});

@@ -37,13 +37,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { width, height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
-  const navigation = useNavigation();
   useAndroidBackButton(onClose);
   useScreenBlur(onClose);
   useAnnouncement(title);
-
-  // The portal is above every screen, so the sheet would cover the one that a widget link opens.
-  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
 
   useEffect(() => {
     isMountedRef.current = true;
