@@ -15,7 +15,7 @@ const MIN_LEGIBLE_CARD_WIDTH = 64;
 
 export type CardEmphasis = 'normal' | 'dimmed' | 'origin' | 'highlighted';
 
-interface BoardCardProps {
+export interface BoardCardProps {
   deck: Deck;
   index: number;
   cardNumber: number;

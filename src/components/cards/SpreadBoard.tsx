@@ -9,9 +9,8 @@ import type { BoardLayout } from '@/domain/layout/fitBoardLayout';
 import type { TechniqueResult } from '@/domain/techniques/TechniqueResult';
 import { cardStrings } from '@/strings/cards';
 
-import { BoardCard, type CardEmphasis } from './BoardCard';
-import { DealAnimation } from './DealAnimation';
-import { PositionLabel } from './PositionLabel';
+import type { CardEmphasis } from './BoardCard';
+import { BoardPosition } from './BoardPosition';
 import { PositionLayer } from './PositionLayer';
 
 type Highlights = Pick<TechniqueResult, 'originIndex' | 'highlightedIndexes'>;
@@ -34,37 +33,26 @@ interface SpreadBoardProps {
 /** The face-up cards of a complete spread. */
 export function SpreadBoard(props: SpreadBoardProps) {
   const { positions, layout, highlights, labelLineCount, showsHouses = false } = props;
-
-  function renderCard(index: number) {
-    const { label } = getItemAt(positions, index);
-    const isTableau = positions.length === CARD_COUNT;
-    return (
-      <>
-        <BoardCard
-          deck={props.deck}
-          index={index}
-          cardNumber={getItemAt(props.placements, index)}
-          width={layout.cardWidth}
-          description={isTableau ? cardStrings.house(getCard(index + 1).name) : label}
-          emphasis={getEmphasis(index, highlights, showsHouses)}
-          badgeNumber={highlights.highlightedIndexes.indexOf(index) + 1}
-          showsHouse={showsHouses}
-          onPress={props.onPressCard}
-          onLongPress={props.onLongPressCard}
-        />
-        {!!labelLineCount && (
-          <PositionLabel label={label} lineCount={labelLineCount} layout={layout} />
-        )}
-      </>
-    );
-  }
+  const isTableau = positions.length === CARD_COUNT;
 
   function renderPosition(index: number) {
-    if (!props.dealProgress) return renderCard(index);
+    const { label } = getItemAt(positions, index);
     return (
-      <DealAnimation progress={props.dealProgress} layout={layout} index={index}>
-        {renderCard(index)}
-      </DealAnimation>
+      <BoardPosition
+        deck={props.deck}
+        index={index}
+        cardNumber={getItemAt(props.placements, index)}
+        layout={layout}
+        label={label}
+        labelLineCount={labelLineCount}
+        description={isTableau ? cardStrings.house(getCard(index + 1).name) : label}
+        emphasis={getEmphasis(index, highlights, showsHouses)}
+        badgeNumber={highlights.highlightedIndexes.indexOf(index) + 1}
+        showsHouse={showsHouses}
+        dealProgress={props.dealProgress}
+        onPress={props.onPressCard}
+        onLongPress={props.onLongPressCard}
+      />
     );
   }
 

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue } from 'react-native-reanimated';
@@ -46,11 +46,18 @@ export function BoardTable(props: BoardTableProps) {
     paddingTop: VERTICAL_PADDING,
     paddingBottom: Math.max(VERTICAL_PADDING, isLandscape ? insets.bottom : 0),
   };
-  const { layout, labelLineCount } = fitLabelledBoard(reading.spread.positions, {
-    maxWidth: width - margins.paddingLeft - margins.paddingRight,
-    maxHeight: maxHeight - margins.paddingTop - margins.paddingBottom,
-    maxCardWidth: MAX_CARD_WIDTH,
-  });
+  const { positions } = reading.spread;
+  const boardWidth = width - margins.paddingLeft - margins.paddingRight;
+  const boardHeight = maxHeight - margins.paddingTop - margins.paddingBottom;
+  const { layout, labelLineCount } = useMemo(
+    () =>
+      fitLabelledBoard(positions, {
+        maxWidth: boardWidth,
+        maxHeight: boardHeight,
+        maxCardWidth: MAX_CARD_WIDTH,
+      }),
+    [positions, boardWidth, boardHeight],
+  );
   const height = isLandscape ? maxHeight : layout.height + 2 * VERTICAL_PADDING;
   const { gesture, style, lastGestureTime } = useZoomGesture(width, height);
 
@@ -73,7 +80,7 @@ export function BoardTable(props: BoardTableProps) {
           >
             <SpreadBoard
               deck={props.deck}
-              positions={reading.spread.positions}
+              positions={positions}
               placements={reading.placements}
               layout={layout}
               labelLineCount={labelLineCount}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDealProgress } from '@/components/cards/DealAnimation';
+import { Deferred } from '@/components/common/Deferred';
 import { ROUTES } from '@/constants/routes';
 import { isReadingComplete } from '@/domain/entities/Reading';
 import { LeaveReadingSheet } from '@/features/readings/components/LeaveReadingSheet';
@@ -75,12 +76,15 @@ function CompleteBoard({ editor }: { editor: ReadingEditor }) {
             <View className="w-full max-w-content flex-1 self-center">
               {isLandscape && header}
               <TechniqueToolbar technique={technique} />
-              <ResultList
-                editor={editor}
-                technique={technique}
-                onOpenMeaning={openMeaning}
-                onChooseSignificator={() => setSheet({ name: 'significator' })}
-              />
+              {/* The list measures its rows on every change, which would delay the cards. */}
+              <Deferred>
+                <ResultList
+                  editor={editor}
+                  technique={technique}
+                  onOpenMeaning={openMeaning}
+                  onChooseSignificator={() => setSheet({ name: 'significator' })}
+                />
+              </Deferred>
             </View>
             <BoardFooter editor={editor} />
           </View>

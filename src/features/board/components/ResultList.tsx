@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { CardRow } from '@/components/cards/CardRow';
@@ -27,10 +26,6 @@ export function ResultList({
   onOpenMeaning,
   onChooseSignificator,
 }: ResultListProps) {
-  // The list measures its rows as it mounts, which would delay the first frame of the cards.
-  const isBoardDrawn = useDeferredValue(true, false);
-  if (!isBoardDrawn) return null;
-
   const { reading, deck } = editor;
   const { techniqueId, result } = technique;
   const rows = techniqueId ? listTechniqueRows(reading.placements, result) : listCardRows(reading);
