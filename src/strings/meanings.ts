@@ -3,7 +3,7 @@ import { formatCount } from './formatCount';
 export const meaningStrings = {
   title: 'Meanings',
   cardCount: (count: number) => formatCount(count, 'card'),
-  search: 'Search names, numbers, keywords',
+  search: 'Name, number or keyword',
   listTitle: (cardNumber: number, cardName: string) => `${cardNumber} · ${cardName}`,
   aliases: (aliases: string[]) => `Also called ${aliases.join(', ')}`,
   foundInNotes: 'Found in your notes',

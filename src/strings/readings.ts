@@ -50,7 +50,7 @@ export const pickStrings = {
   position: (positionNumber: number, cardCount: number, label: string) =>
     `Position ${positionNumber} of ${cardCount} · ${label}`,
   choosePosition: 'Tap a position to change its card',
-  replacing: (cardName: string) => `Tap the card to use instead of ${cardName}`,
+  replacing: (cardName: string) => `Tap a card to replace ${cardName}`,
   emptyPosition: (positionNumber: number) => `Position ${positionNumber}, empty`,
   filledPosition: (positionNumber: number, cardName: string) =>
     `Position ${positionNumber}, ${cardName}`,

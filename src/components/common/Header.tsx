@@ -14,11 +14,13 @@ const MAX_LARGE_TITLE_LENGTH = 16;
 interface HeaderProps {
   title: string;
   subtitle?: string;
+  /** Use 1 for a subtitle that keeps changing, so that the content below it never shifts. */
+  subtitleLineCount?: number;
   /** Icon buttons on the right. */
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, actions }: HeaderProps) {
+export function Header({ title, subtitle, subtitleLineCount = 2, actions }: HeaderProps) {
   const goBack = useGoBack();
   const isCrowded = !!actions && title.length > MAX_LARGE_TITLE_LENGTH;
   const textProps = { numberOfLines: 2, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
@@ -30,7 +32,7 @@ export function Header({ title, subtitle, actions }: HeaderProps) {
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="label" tone="muted" {...textProps}>
+          <AppText variant="label" tone="muted" {...textProps} numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}

@@ -71,6 +71,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         overflow: 'hidden',
         borderTopLeftRadius: 24,
         borderTopRightRadius: 24,
+        borderWidth: 1,
+        borderBottomWidth: 0,
+        borderColor: palette.border,
         backgroundColor: palette.background,
       }}
     >

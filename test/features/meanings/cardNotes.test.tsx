@@ -36,7 +36,7 @@ test('finds a new note in the list after going back to it', async () => {
   expect(screen.getByText('Zoë’s flat')).toBeVisible();
   await pressButton('Back');
 
-  await enterText('Search names, numbers, keywords', "zoe's");
+  await enterText('Name, number or keyword', "zoe's");
 
   expect(screen.getByRole('button', { name: '33 · Key' })).toHaveTextContent(/Found in your notes/);
 });

@@ -8,7 +8,7 @@ import {
   screen,
 } from '@test/support/renderApp';
 
-const SEARCH_LABEL = 'Search names, numbers, keywords';
+const SEARCH_LABEL = 'Name, number or keyword';
 
 test('lists the 36 cards from Home', async () => {
   await renderApp();

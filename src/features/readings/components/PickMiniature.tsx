@@ -66,7 +66,7 @@ export function PickMiniature({ deck, reading, activeIndex, onPressPosition }: P
   }
 
   return (
-    <TableSurface className="items-center py-3">
+    <TableSurface className="items-center py-3 sm:mx-4 sm:rounded-3xl">
       <PositionLayer layout={layout} renderPosition={renderPosition} />
     </TableSurface>
   );

@@ -47,6 +47,7 @@ function PickContent({ editor }: { editor: ReadingEditor }) {
     <Header
       title={isCorrecting ? pickStrings.correctTitle : pickStrings.title}
       subtitle={getInstruction(reading, selectedIndex)}
+      subtitleLineCount={1}
       actions={
         <IconButton
           icon="undo"

@@ -31,7 +31,7 @@ export function TourPage({ title, text, cardNumbers, overlap, width, isCurrent }
   );
 
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} className="h-full" style={{ width }}>
       <ScrollView contentContainerClassName="grow gap-5 px-4 pb-4">
         <TableSurface className="grow justify-center rounded-3xl py-4">
           <CardFan deck={deck} slots={cardNumbers} cardWidth={cardWidth} overlap={overlap} />
