@@ -36,33 +36,34 @@ export function CountField({ name }: { name: CountFieldName }) {
         <AppText variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="grow">
           {label}
         </AppText>
-<View className="flex-row gap-2">
-        <IconButton
-          icon="subtract"
-          label={wizardStrings.decrease(label)}
-          disabled={count <= 1}
-          onPress={() => onChange(String(Math.min(count - 1, maximum)))}
-        />
-        <TextInput
-          ref={ref}
-          aria-label={label}
-          value={value}
-          onChangeText={onChange}
-          onBlur={onBlur}
-          inputMode="numeric"
-          returnKeyType="done"
-          selectTextOnFocus
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          cursorColor={palette.primary}
-          className={`h-11 w-14 rounded-xl border bg-background p-0 text-center font-text-strong text-[18px] text-foreground ${error ? 'border-danger' : 'border-border'}`}
-        />
-        <IconButton
-          icon="add"
-          label={wizardStrings.increase(label)}
-          disabled={count >= maximum}
-          onPress={() => onChange(String(count + 1))}
-        />
-</View></View>
+        <View className="flex-row gap-2">
+          <IconButton
+            icon="subtract"
+            label={wizardStrings.decrease(label)}
+            disabled={count <= 1}
+            onPress={() => onChange(String(Math.min(count - 1, maximum)))}
+          />
+          <TextInput
+            ref={ref}
+            aria-label={label}
+            value={value}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            inputMode="numeric"
+            returnKeyType="done"
+            selectTextOnFocus
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            cursorColor={palette.primary}
+            className={`h-11 w-14 rounded-xl border bg-background p-0 text-center font-text-strong text-[18px] text-foreground ${error ? 'border-danger' : 'border-border'}`}
+          />
+          <IconButton
+            icon="add"
+            label={wizardStrings.increase(label)}
+            disabled={count >= maximum}
+            onPress={() => onChange(String(count + 1))}
+          />
+        </View>
+      </View>
       <FieldError message={error?.message} />
     </View>
   );
