@@ -41,6 +41,8 @@ function createPlatformProject(platform, testMatch) {
 module.exports = {
   // The first test of a file transforms the app's modules when the cache is empty.
   testTimeout: 120_000,
+  // Each screen suite loads the whole app. This restarts a worker that has grown, also on two cores.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       displayName: 'unit',
