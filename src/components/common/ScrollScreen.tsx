@@ -28,6 +28,8 @@ export function ScrollScreen({ scrollResetKey, children, ...screenProps }: Scrol
     <Screen {...screenProps}>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
+        // Focusable, so that a keyboard can scroll a screen that holds only text.
+        tabIndex={0}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{

@@ -18,6 +18,9 @@ export const test = baseTest.extend<{ app: PreviewApp }>({
     });
     await page.addInitScript(() => {
       if (!localStorage.simulatedDate) localStorage.simulatedDate = '2027-01-10';
+      // Counted seeds deal the same cards in every run.
+      let lastSeed = 0;
+      crypto.getRandomValues = (array) => array.fill(++lastSeed);
     });
 
     await runTest(new PreviewApp(page, testInfo.project.name === 'screenshots'));

@@ -18,12 +18,7 @@ export function LicenseScreen() {
   return (
     <ScrollScreen header={<Header title={credit.name} subtitle={credit.use} />}>
       {sections.map(({ heading, paragraphs }, index) => (
-        <View
-          key={index}
-          // Focusable, so that a keyboard can scroll a screen that has no other control.
-          tabIndex={0}
-          className="gap-2 rounded-2xl border border-border bg-surface p-4"
-        >
+        <View key={index} className="gap-2 rounded-2xl border border-border bg-surface p-4">
           {!!heading && <SectionTitle title={heading} />}
           {paragraphs.map((paragraph, paragraphIndex) => (
             <AppText key={paragraphIndex} variant="label">
