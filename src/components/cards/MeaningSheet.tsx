@@ -53,7 +53,7 @@ export function MeaningSheet({ deck, cardNumber, onClose, children }: MeaningShe
         {!!note?.text && (
           <ListRow icon="edit" title={cardStrings.yourNotes} description={note.text} />
         )}
-        <ListRow icon="timing" title={cardStrings.timing} value={card.timing} />
+        <ListRow icon="timing" title={cardStrings.timing} description={card.timing} />
         <ListRow icon="combinations" title={cardStrings.fullMeaning} onPress={openMeaningScreen} />
       </RowGroup>
     </Sheet>

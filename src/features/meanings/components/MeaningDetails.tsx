@@ -43,7 +43,7 @@ export function MeaningDetails({ card }: { card: Card }) {
       <AppText>{card.meaning}</AppText>
       {isError && <ErrorBanner message={meaningStrings.notesFailed} onRetry={refetch} />}
       <RowGroup>
-        <ListRow icon="timing" title={cardStrings.timing} value={card.timing} />
+        <ListRow icon="timing" title={cardStrings.timing} description={card.timing} />
         <ListRow
           icon="combinations"
           title={meaningStrings.withOtherCards}
