@@ -33,10 +33,12 @@ export function ResultHeader(props: ResultHeaderProps) {
   const [rejectedNotes, setRejectedNotes] = useState<string>();
   const title = getResultTitle(techniqueId, technique.result, reading);
   const { optionLabels } = techniqueStrings[techniqueId];
-  const extendedNotes = appendResultToNotes(reading.notes, title, rows);
+  const buildExtendedNotes = () => appendResultToNotes(reading.notes, title, rows);
+  const isRejected = rejectedNotes !== undefined && rejectedNotes === buildExtendedNotes();
   useAnnouncement(title);
 
   function addToNotes() {
+    const extendedNotes = buildExtendedNotes();
     if (extendedNotes.length > MAX_NOTES_LENGTH) return setRejectedNotes(extendedNotes);
     editor.update({ notes: extendedNotes });
     showToast(boardStrings.addedToNotes);
@@ -57,7 +59,7 @@ export function ResultHeader(props: ResultHeaderProps) {
           <IconButton icon="addToNotes" label={boardStrings.addToNotes} onPress={addToNotes} />
         )}
       </View>
-      {rejectedNotes === extendedNotes && <ErrorBanner message={boardStrings.notesFull} />}
+      {isRejected && <ErrorBanner message={boardStrings.notesFull} />}
       {optionLabels && technique.option && (
         <SegmentedControl
           label={boardStrings.variant}
