@@ -1,3 +1,5 @@
+import { formatCount } from './formatCount';
+
 export const commonStrings = {
   appName: 'Clover & Key',
   back: 'Back',
@@ -15,6 +17,7 @@ export const commonStrings = {
   next: 'Next',
   retry: 'Retry',
   save: 'Save',
+  cardCount: (count: number) => formatCount(count, 'card'),
   characterCount: (count: number, limit: number) =>
     `${count.toLocaleString('en-GB')} / ${limit.toLocaleString('en-GB')}`,
   tooLong: (limit: number) => `Keep this to ${limit.toLocaleString('en-GB')} characters.`,

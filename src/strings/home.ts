@@ -8,7 +8,6 @@ export const homeStrings = {
   savedReadings: 'Saved Readings',
   readingCount: (count: number) => (count === 0 ? 'None yet' : formatCount(count, 'reading')),
   meanings: 'Meanings',
-  cardCount: (count: number) => formatCount(count, 'card'),
   spreads: 'Spreads',
   layoutCount: (count: number) => formatCount(count, 'layout'),
   decks: 'Decks',

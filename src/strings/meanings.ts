@@ -1,8 +1,5 @@
-import { formatCount } from './formatCount';
-
 export const meaningStrings = {
   title: 'Meanings',
-  cardCount: (count: number) => formatCount(count, 'card'),
   search: 'Name, number or keyword',
   listTitle: (cardNumber: number, cardName: string) => `${cardNumber} · ${cardName}`,
   aliases: (aliases: string[]) => `Also called ${aliases.join(', ')}`,

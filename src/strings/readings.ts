@@ -4,7 +4,6 @@ export const setupStrings = {
   spread: 'Spread',
   seeAll: 'See all',
   allSpreads: 'Choose a spread',
-  cardCount: (count: number) => formatCount(count, 'card'),
   deck: 'Deck',
   question: 'Question',
   questionPlaceholder: 'What would you like to know? (optional)',

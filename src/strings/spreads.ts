@@ -7,7 +7,6 @@ export const spreadStrings = {
   builtInSection: 'Built in',
   newSpread: 'New Spread',
   layoutTypes: { line: 'Line', grid: 'Grid', free: 'Freeform' },
-  cardCount: (count: number) => formatCount(count, 'card'),
   preview: (cardCount: number) => `Layout of ${formatCount(cardCount, 'card')}`,
   positions: 'Positions',
   techniques: 'Techniques',

@@ -1,4 +1,5 @@
 import { CARD_ASPECT_RATIO } from '@/domain/entities/Card';
+import { getInsetCorners } from '@/domain/scanner/cardGeometry';
 import type { Quadrilateral, Size } from '@/domain/scanner/types';
 
 export function getImageCorners(size: Size): Quadrilateral {
@@ -14,13 +15,4 @@ export function getCoverCorners(size: Size): Quadrilateral {
 
 export function transposeSize({ width, height }: Size): Size {
   return { width: height, height: width };
-}
-
-function getInsetCorners({ width, height }: Size, left: number, top: number): Quadrilateral {
-  return [
-    { x: left, y: top },
-    { x: width - left, y: top },
-    { x: width - left, y: height - top },
-    { x: left, y: height - top },
-  ];
 }

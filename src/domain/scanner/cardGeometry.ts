@@ -11,6 +11,10 @@ export function getGuideFrameCorners({ width, height }: Size): Quadrilateral {
   const frameHeight = GUIDE_FRAME_SCALE * Math.min(height, width / CARD_ASPECT_RATIO);
   const left = (width - frameHeight * CARD_ASPECT_RATIO) / 2;
   const top = (height - frameHeight) / 2;
+  return getInsetCorners({ width, height }, left, top);
+}
+
+export function getInsetCorners({ width, height }: Size, left: number, top: number): Quadrilateral {
   return [
     { x: left, y: top },
     { x: width - left, y: top },

@@ -4,15 +4,11 @@ import { z } from 'zod';
 
 import { FormTextField } from '@/components/forms/FormTextField';
 import { MAX_DECK_NAME_LENGTH } from '@/domain/entities/Deck';
-import { commonStrings } from '@/strings/common';
+import { createTextSchema } from '@/features/readings/services/readingSchemas';
 import { deckStrings } from '@/strings/decks';
 
 const deckNameSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, deckStrings.nameMissing)
-    .max(MAX_DECK_NAME_LENGTH, commonStrings.tooLong(MAX_DECK_NAME_LENGTH)),
+  name: createTextSchema(MAX_DECK_NAME_LENGTH).min(1, deckStrings.nameMissing),
 });
 
 export function useDeckNameForm(name: string) {

@@ -10,6 +10,7 @@ import { useDecks } from '@/queries/decks';
 import { useLessonCompletions } from '@/queries/lessonCompletions';
 import { useSavedReadingCount } from '@/queries/readingLists';
 import { useSpreads } from '@/queries/spreads';
+import { commonStrings } from '@/strings/common';
 import { homeStrings } from '@/strings/home';
 import type { IconName } from '@/theme/icons';
 
@@ -33,7 +34,7 @@ export function SectionTiles() {
       <SectionTile
         icon="meanings"
         title={homeStrings.meanings}
-        detail={homeStrings.cardCount(CARD_COUNT)}
+        detail={commonStrings.cardCount(CARD_COUNT)}
         href={ROUTES.meanings}
       />
       <SectionTile

@@ -12,6 +12,7 @@ import { CARDS } from '@/content/cards';
 import { createSearchIndex, searchCards } from '@/domain/meanings/searchCards';
 import { useCardNotes } from '@/queries/cardNotes';
 import { useDefaultDeck } from '@/queries/decks';
+import { commonStrings } from '@/strings/common';
 import { meaningStrings } from '@/strings/meanings';
 
 import { MeaningRow } from '../components/MeaningRow';
@@ -25,7 +26,7 @@ export function MeaningsScreen() {
 
   const header = (
     <>
-      <Header title={meaningStrings.title} subtitle={meaningStrings.cardCount(matches.length)} />
+      <Header title={meaningStrings.title} subtitle={commonStrings.cardCount(matches.length)} />
       <View className="gap-3 px-4 pb-2">
         <SearchField label={meaningStrings.search} value={query} onChangeText={setQuery} />
         {isError && <ErrorBanner message={meaningStrings.notesFailed} onRetry={refetch} />}

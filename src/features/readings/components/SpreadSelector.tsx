@@ -10,6 +10,7 @@ import { TextButton } from '@/components/common/TextButton';
 import { SelectableCard } from '@/components/forms/SelectableCard';
 import type { Spread } from '@/domain/entities/Spread';
 import { useSpreads } from '@/queries/spreads';
+import { commonStrings } from '@/strings/common';
 import { setupStrings } from '@/strings/readings';
 
 interface SpreadSelectorProps {
@@ -85,7 +86,7 @@ function SpreadOption({ spread, ...cardProps }: SpreadOptionProps) {
         {spread.name}
       </AppText>
       <AppText variant="caption" tone="muted">
-        {spread.builtIn ? spread.tagline : setupStrings.cardCount(spread.positions.length)}
+        {spread.builtIn ? spread.tagline : commonStrings.cardCount(spread.positions.length)}
       </AppText>
     </SelectableCard>
   );
